@@ -1,0 +1,51 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
+import {
+  COLORS,
+  LINE_HEIGHT_RATIO,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../config/theme';
+
+/**
+ * The largest system text scale that applies. Children's screens are pictures of a fixed
+ * size, so they keep 1; the parent area provides a larger limit.
+ */
+export const MaxFontScaleContext = createContext(1);
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Overrides the variant's font size. */
+  size?: number;
+  color?: string;
+  align?: TextStyle['textAlign'];
+}
+
+export function AppText({
+  variant = 'body',
+  size,
+  color = COLORS.textPrimary,
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const {fontFamily} = TEXT_VARIANTS[variant];
+  const fontSize = size ?? TEXT_VARIANTS[variant].fontSize;
+  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        styles.text,
+        {fontFamily, fontSize, lineHeight, color, textAlign: align},
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {includeFontPadding: false},
+});

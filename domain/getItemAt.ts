@@ -1,0 +1,8 @@
+/** Returns `items[index]`, and throws where the caller's index is out of range. */
+export function getItemAt<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(`index ${index} is outside 0..${items.length - 1}`);
+  }
+  return item;
+}

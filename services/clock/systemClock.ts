@@ -1,0 +1,6 @@
+import type {Clock} from './Clock';
+
+export const systemClock: Clock = {
+  getDate: () => new Date(),
+  getMonotonicMs: () => performance.now(),
+};

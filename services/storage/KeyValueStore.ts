@@ -1,0 +1,7 @@
+/** Synchronous local storage. `setString` throws when the value was not stored. */
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  setString(key: string, value: string): void;
+  remove(key: string): void;
+  getAllKeys(): string[];
+}
