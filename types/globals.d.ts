@@ -5,3 +5,4 @@ interface Performance {
   now(): number;
 }
 declare var performance: Performance;
+declare function queueMicrotask(callback: () => void): void;

@@ -1,0 +1,22 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  tryAgain: 'Try again',
+  hearAgain: 'Hear it again',
+  askGrownUp: 'Ask a grown-up',
+  okay: 'OK',
+  starCount_one: '{{count}} star',
+  starCount_other: '{{count}} stars',
+  characters: {
+    do: 'Do the Bear',
+    re: 'Re the Fox',
+    mi: 'Mi the Cat',
+    fa: 'Fa the Frog',
+    sol: 'Sol the Turtle',
+    la: 'La the Elephant',
+    si: 'Si the Owl',
+  },
+  inputs: {midi: 'MIDI', mic: 'Mic', screen: 'Screen'},
+};

@@ -1,0 +1,5 @@
+import {common} from './common';
+import {faults} from './faults';
+import {music} from './music';
+
+export const en = {common, faults, music};
