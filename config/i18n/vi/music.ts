@@ -11,4 +11,5 @@ export const music: typeof english = {
     si: 'Si',
   },
   hands: {right: 'Tay phải', left: 'Tay trái', both: 'Hai tay'},
+  keyLabels: {sharp: '{{name}} thăng', flat: '{{name}} giáng'},
 };

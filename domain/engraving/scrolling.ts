@@ -1,0 +1,69 @@
+import type {FittedScore} from './fitScore';
+import {COLUMN_PADDING, type Column} from './layOutMeasure';
+
+/** How a score moves under its playhead. All x values are in staff spaces. */
+export interface ScrollTrack {
+  /** The playhead's fixed distance from the start of the staff lines. */
+  readonly playheadX: number;
+  /** Ascending beats, and the layout's x that is under the playhead at each. */
+  readonly beats: readonly number[];
+  readonly xs: readonly number[];
+  /** The columns that have notes. */
+  readonly noteColumns: readonly Column[];
+}
+
+/** The share of the scrolling area that lies left of the playhead and shows played notes. */
+const PLAYED_AREA_RATIO = 0.24;
+/** The longest count-in that scrolls. Before it, the notes wait. */
+const LEAD_IN_BEATS = 4;
+/** At the end, the final bar line stops this far right of the playhead. */
+const FINAL_BAR_DISTANCE = 2.5;
+
+export function createScrollTrack({
+  layout,
+  lineLength,
+}: FittedScore): ScrollTrack {
+  const {headerWidth, beatWidth, measures, width} = layout;
+  const columns = measures.flatMap(measure => measure.columns);
+  const xs = columns.map(column => column.x);
+  const widestLeft = Math.max(...columns.map(column => column.leftWidth));
+  const playedWidth = (lineLength - headerWidth) * PLAYED_AREA_RATIO;
+  return {
+    playheadX: headerWidth + Math.max(playedWidth, widestLeft + COLUMN_PADDING),
+    beats: [
+      -LEAD_IN_BEATS,
+      ...columns.map(column => column.beat),
+      Math.max(...measures.map(measure => measure.endBeat)),
+    ],
+    xs: [
+      Math.min(...xs) - LEAD_IN_BEATS * beatWidth,
+      ...xs,
+      Math.max(...xs, width - FINAL_BAR_DISTANCE),
+    ],
+    noteColumns: columns.filter(column => column.chords.length > 0),
+  };
+}
+
+/**
+ * Returns the inclusive range of the measures that can be in view while `currentBeat` is the
+ * current step: the playhead is then between the step before it and the step after it.
+ */
+export function getVisibleMeasureRange(
+  {layout, lineLength}: FittedScore,
+  {playheadX, noteColumns}: ScrollTrack,
+  currentBeat: number,
+): {firstIndex: number; lastIndex: number} {
+  const earlierCount = noteColumns.filter(
+    ({beat}) => beat < currentBeat,
+  ).length;
+  const previousX = noteColumns[earlierCount - 1]?.x ?? 0;
+  const nextX =
+    noteColumns.find(({beat}) => beat > currentBeat)?.x ?? layout.width;
+  const left = previousX - (playheadX - layout.headerWidth);
+  const right = nextX + (lineLength - playheadX);
+  return {
+    firstIndex: layout.measures.findIndex(measure => measure.right > left),
+    lastIndex:
+      layout.measures.filter(measure => measure.left < right).length - 1,
+  };
+}
