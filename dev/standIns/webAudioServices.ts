@@ -16,8 +16,8 @@ interface AssetRegistry {
   };
 }
 
-// Metro maps this module to react-native-web's registry. Neither has typings.
-const assetRegistry: AssetRegistry = require('react-native/Libraries/Image/AssetRegistry');
+// The registry that Metro's asset modules fill in the browser. It has no typings.
+const assetRegistry: AssetRegistry = require('react-native-web/dist/modules/AssetRegistry');
 
 function getAssetUrl(assetId: number): string {
   const {httpServerLocation, name, type} = assetRegistry.getAssetByID(assetId);

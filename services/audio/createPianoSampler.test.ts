@@ -134,6 +134,26 @@ it('schedules a sequence on the audio clock from its origin', async () => {
   expect(startTimes).toEqual([expect.closeTo(10, 6), expect.closeTo(10.5, 6)]);
 });
 
+it('creates the node of a distant sound shortly before it is due', async () => {
+  const {sampler, context} = await loadSampler();
+  const {originMs} = sampler.playSequence([
+    {percussion: 'tick', startMs: 20_000},
+  ]);
+  expect(context.sources).toEqual([]);
+  jest.advanceTimersByTime(19_000);
+  expect(context.sources[0].start.mock.calls[0][0]).toBeCloseTo(
+    30 + originMs / 1000,
+    6,
+  );
+});
+
+it('frees the sample of a sound that has ended', async () => {
+  const {sampler, context} = await loadSampler();
+  sampler.startNote(60, 90);
+  context.sources[0].onEnded();
+  expect(context.sources[0]).toMatchObject({buffer: null, onEnded: null});
+});
+
 it('reports each sound before its onset', async () => {
   const {sampler, ownSounds} = await loadSampler();
   const {originMs} = sampler.playSequence(NOTE_THEN_DRUM);

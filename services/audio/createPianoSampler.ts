@@ -4,6 +4,7 @@ import {createEmitter} from '../subscription';
 import type {Playback} from './AudioPlayer';
 import {createLimiter} from './limiter';
 import type {OwnSound, PianoSampler, ScheduledSound} from './PianoSampler';
+import {runAfterDelay} from './runAfterDelay';
 import {loadSampleBank} from './sampleBank';
 import {startVoiceGroup, type AudioEngine} from './voiceGroup';
 
@@ -41,19 +42,13 @@ export function createPianoSampler({
     loadedEngine = {context, samples, output: createLimiter(context)};
   }
 
-  /** Returns the timers of the reports that are not due yet. */
-  function reportSounds(sounds: readonly ScheduledSound[], originMs: number) {
-    return sounds.flatMap(sound => {
-      const onsetMs = originMs + sound.startMs;
-      const reportSound = () =>
-        ownSounds.emit({midi: 'midi' in sound ? sound.midi : null, onsetMs});
-      const delayMs = onsetMs - REPORT_LEAD_MS - clock.getMonotonicMs();
-      if (delayMs > 0) {
-        return [setTimeout(reportSound, delayMs)];
-      }
-      reportSound();
-      return [];
-    });
+  function scheduleReport(sound: ScheduledSound, originMs: number): () => void {
+    const onsetMs = originMs + sound.startMs;
+    return runAfterDelay(
+      () =>
+        ownSounds.emit({midi: 'midi' in sound ? sound.midi : null, onsetMs}),
+      onsetMs - REPORT_LEAD_MS - clock.getMonotonicMs(),
+    );
   }
 
   function playSounds(
@@ -89,11 +84,13 @@ export function createPianoSampler({
       // output: these sounds are silent, and the next ones try again.
       context.resume().then(startVoices, () => {});
     }
-    const reportTimers = reportSounds(sounds, originMs);
+    const cancelFunctions = sounds.map(sound =>
+      scheduleReport(sound, originMs),
+    );
     return {
       stop() {
         isStopped = true;
-        reportTimers.forEach(timer => clearTimeout(timer));
+        cancelFunctions.forEach(cancel => cancel());
         voiceGroup?.stop();
         voiceGroup = null;
       },

@@ -6,6 +6,7 @@ import type {
 } from 'react-native-audio-api';
 import type {Playback} from './AudioPlayer';
 import type {ScheduledSound} from './PianoSampler';
+import {runAfterDelay} from './runAfterDelay';
 import type {SampleBank} from './sampleBank';
 import {
   findSampledKey,
@@ -21,6 +22,11 @@ const MIN_VELOCITY_GAIN = 0.25;
 const RELEASE_TIME_CONSTANT_SECONDS = 0.05;
 /** Six time constants: the release has fallen by 52 dB. */
 const RELEASE_SECONDS = 0.3;
+/**
+ * On a phone each source node holds its own copy of the sample, up to 0.9 MB, so nodes are created
+ * only this far ahead. The JS thread can stall for as long without disturbing the rhythm.
+ */
+const LOOKAHEAD_MS = 1500;
 
 export interface AudioEngine {
   readonly context: AudioContext;
@@ -95,11 +101,30 @@ export function startVoiceGroup(
   const groupGain = context.createGain();
   groupGain.connect(engine.output);
   const groupEngine = {...engine, output: groupGain};
-  const voices = sounds.map(sound =>
-    startVoice(groupEngine, sound, originSeconds),
+  const voices = new Set<Voice>();
+
+  function addVoice(sound: ScheduledSound): void {
+    const voice = startVoice(groupEngine, sound, originSeconds);
+    const {source} = voice;
+    voices.add(voice);
+    source.onEnded = () => {
+      voices.delete(voice);
+      // Frees the copy now; the garbage collector does not see its size.
+      source.buffer = null;
+      source.onEnded = null;
+    };
+  }
+
+  const originDelayMs = (originSeconds - context.currentTime) * 1000;
+  const cancelFunctions = sounds.map(sound =>
+    runAfterDelay(
+      () => addVoice(sound),
+      originDelayMs + sound.startMs - LOOKAHEAD_MS,
+    ),
   );
   return {
     stop() {
+      cancelFunctions.forEach(cancel => cancel());
       const nowSeconds = context.currentTime;
       scheduleRelease(groupGain, 1, nowSeconds);
       for (const {source, startSeconds} of voices) {
