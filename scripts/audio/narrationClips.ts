@@ -10,7 +10,7 @@ import {decodeFile, runTool} from './systemTools';
 
 const ENCODING: Encoding = {
   sampleRate: 22_050,
-  kilobitsPerSecond: 24,
+  kilobitsPerSecond: 32,
   loudnessLufs: CLIP_LOUDNESS_LUFS,
 };
 
