@@ -1,4 +1,5 @@
 import {Fragment, memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path, Rect} from 'react-native-svg';
 import {COLORS, PALETTES} from '../../config/theme';
@@ -156,8 +157,18 @@ const FingerHighlight = memo(function FingerHighlightView({
 
 /** A hand with numbered fingers, of which `fingers` are lit in their notes' colours. */
 export function HandDiagram({hand, size, fingers}: HandDiagramProps) {
+  const {t} = useTranslation();
+  const label = [
+    t(`music.hands.${hand}`),
+    ...fingers.map(({finger}) => finger),
+  ].join(', ');
   return (
-    <View testID={`hand-${hand}`} style={{width: size, height: size}}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      testID={`hand-${hand}`}
+      style={{width: size, height: size}}>
       <HandPicture hand={hand} size={size} />
       {fingers.map((litFinger, index) => (
         <FingerHighlight key={index} {...litFinger} hand={hand} size={size} />

@@ -110,24 +110,28 @@ export const Keyboard = memo(function KeyboardView({
         />
       ));
   // Keyed by index: updating a target's views costs less than mounting new ones on every step.
-  const renderFills = (isBlack: boolean) =>
-    targetKeys
+  const renderFills = (isBlack: boolean) => {
+    const fills = targetKeys
       .filter(({rectangle}) => rectangle.isBlack === isBlack)
       .map((target, index) => <TargetKeyFill key={index} {...target} />);
+    return (
+      fills.length > 0 && (
+        <Animated.View
+          testID="target-keys"
+          style={[styles.overlay, pulseStyle]}>
+          {fills}
+        </Animated.View>
+      )
+    );
+  };
 
   const layers = (
     <>
       {renderKeys(false)}
       <KeyNames keys={keys} noteNames={noteNames} opacity={labelOpacity} />
-      <Animated.View
-        testID="keyboard-targets"
-        style={[styles.overlay, pulseStyle]}>
-        {renderFills(false)}
-      </Animated.View>
+      {renderFills(false)}
       {renderKeys(true)}
-      <Animated.View style={[styles.overlay, pulseStyle]}>
-        {renderFills(true)}
-      </Animated.View>
+      {renderFills(true)}
       <View
         style={[
           styles.strip,

@@ -35,7 +35,8 @@ export function KeyboardTouchArea({
       changedTouches.forEach(touch => pointers.releasePointer(touch.id));
     return {
       testID: 'keyboard',
-      // The sampler and the session run on the JS thread.
+      // The sampler and the session run on the JS thread. The gesture only observes touches
+      // and is never ended from here: that call is asynchronous, and could cancel the next press.
       disableReanimated: true,
       onTouchesDown: ({changedTouches}: GestureTouchEvent) => {
         for (const {id, x, y} of changedTouches) {

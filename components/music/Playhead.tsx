@@ -15,7 +15,7 @@ interface PlayheadProps {
 }
 
 /** In staff spaces. */
-const OUTLINE_WIDTH = 0.19;
+const OUTLINE_WIDTH = 0.17;
 const CORNER_RADIUS = 0.9;
 const BOTTOM_OVERHANG = 0.45;
 const POINTER_WIDTH = 1.2;
@@ -60,7 +60,7 @@ export const Playhead = memo(function PlayheadView({
   };
   const frameStyle = {
     ...getBoxStyle(box, staffSpace),
-    borderWidth: OUTLINE_WIDTH * staffSpace,
+    borderWidth: Math.ceil(OUTLINE_WIDTH * staffSpace),
     borderRadius: CORNER_RADIUS * staffSpace,
     backgroundColor: fillColor,
   };

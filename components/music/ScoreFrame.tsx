@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {FittedScore, Size} from '../../domain/engraving/fitScore';
 
@@ -9,14 +10,16 @@ interface ScoreFrameProps extends Size {
 
 /** One picture of `width` by `height` for screen readers. Its children are positioned from the layout's origin. */
 export function ScoreFrame({score, width, height, children}: ScoreFrameProps) {
+  const {t} = useTranslation();
   const {x: left, y: top} = score.origin;
   return (
-    <View testID="staff" style={[styles.frame, {width, height}]}>
-      <View
-        importantForAccessibility="no-hide-descendants"
-        style={[StyleSheet.absoluteFill, {left, top}]}>
-        {children}
-      </View>
+    <View
+      accessible
+      role="img"
+      aria-label={t('music.staff')}
+      testID="staff"
+      style={[styles.frame, {width, height}]}>
+      <View style={[StyleSheet.absoluteFill, {left, top}]}>{children}</View>
     </View>
   );
 }

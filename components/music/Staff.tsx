@@ -85,10 +85,11 @@ export const Staff = memo(function StaffView({
   const track = useMemo(() => createScrollTrack(score), [score]);
 
   // Measures mount and unmount in a later render than the key press that brings them near.
+  // The screen's first render has one measure, and the others follow it.
   const visibleRange = getVisibleMeasureRange(score, track, currentBeat);
   const firstIndex = useDeferredValue(visibleRange.firstIndex);
-  const lastIndex = useDeferredValue(visibleRange.lastIndex);
-  const column = track.noteColumns.find(({beat}) => beat >= currentBeat);
+  const lastIndex = useDeferredValue(visibleRange.lastIndex, firstIndex);
+  const column = track.stepColumns.find(({beat}) => beat >= currentBeat);
 
   return (
     <ScoreFrame score={score} width={width} height={height}>

@@ -1,13 +1,13 @@
 import {memo} from 'react';
-import {View} from 'react-native';
-import {PALETTES} from '../../config/theme';
+import {StyleSheet, View} from 'react-native';
+import {COLORS, PALETTES, RADII} from '../../config/theme';
 import {
   getUncoveredSpan,
   type KeyRectangle,
 } from '../../domain/music/keyboardGeometry';
 import type {Finger, Hand} from '../../domain/music/piece';
 import {getPitchCharacter, type Pitch} from '../../domain/music/pitch';
-import {Picture} from '../art/Picture';
+import {CharacterHead} from '../art/CharacterHead';
 import {getBoxStyle} from './boxStyle';
 import {FingerBadge} from './FingerBadge';
 import {getTargetKeyStyle} from './keyStyle';
@@ -27,7 +27,7 @@ interface TargetKeyProps extends KeyTarget {
   readonly isPressed: boolean;
 }
 
-/** In points. Every part stays inside the key's own touch area, because a child taps what is drawn. */
+/** In points. The character stays clear of the other keys, because a child taps on it. */
 interface TargetLayout {
   readonly upperCenterX: number;
   readonly nameWidth: number;
@@ -35,12 +35,13 @@ interface TargetLayout {
   readonly maximumFontSize: number;
   readonly badgeY: number;
   readonly badgeSize: number;
-  readonly headY: number;
-  readonly headSize: number;
+  readonly discY: number;
+  readonly discSize: number;
 }
 
 /** A bold character's width, as a share of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.52;
+const HEAD_SIZE_RATIO = 0.9;
 const PRESSED_OFFSET_RATIO = 0.03;
 
 function getWhiteKeyLayout(
@@ -52,21 +53,21 @@ function getWhiteKeyLayout(
   return {
     upperCenterX: span.left + span.width / 2,
     nameWidth: span.width,
-    nameY: height * 0.19,
+    nameY: height * 0.17,
     maximumFontSize: height * 0.17,
-    badgeY: height * 0.43,
+    badgeY: height * 0.41,
     badgeSize: Math.min(
       Math.max(span.width * 0.9, width * 0.56),
       height * 0.28,
     ),
-    headY: height * 0.755,
-    headSize: Math.min(width * 0.92, height * 0.39),
+    discY: height * 0.745,
+    discSize: Math.min(width * 0.84, height * 0.38),
   };
 }
 
 /** A black key is too short for all three parts, so the character looks over its top edge. */
 function getBlackKeyLayout({left, width, height}: KeyRectangle): TargetLayout {
-  const headSize = Math.min(width * 1.1, height * 0.55);
+  const discSize = Math.min(width * 1.1, height * 0.55);
   return {
     upperCenterX: left + width / 2,
     nameWidth: width * 0.86,
@@ -74,8 +75,8 @@ function getBlackKeyLayout({left, width, height}: KeyRectangle): TargetLayout {
     maximumFontSize: height * 0.25,
     badgeY: height * 0.76,
     badgeSize: Math.min(width * 0.92, height * 0.44),
-    headY: height * 0.27 - headSize / 2,
-    headSize,
+    discY: height * 0.27 - discSize / 2,
+    discSize,
   };
 }
 
@@ -121,7 +122,8 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
   const layout = rectangle.isBlack
     ? getBlackKeyLayout(rectangle)
     : getWhiteKeyLayout(keys, rectangle);
-  const {upperCenterX, nameWidth, headSize} = layout;
+  const {upperCenterX, nameWidth, discSize} = layout;
+  const centerX = rectangle.left + rectangle.width / 2;
   const offsetY = isPressed ? rectangle.height * PRESSED_OFFSET_RATIO : 0;
   const characterKey = getPitchCharacter(pitch);
   const characterCount =
@@ -132,15 +134,16 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
   );
   return (
     <>
-      <Picture
-        name={`characters/${characterKey}-head`}
-        style={getCenteredStyle(
-          rectangle.left + rectangle.width / 2,
-          layout.headY + offsetY,
-          headSize,
-          headSize,
-        )}
-      />
+      <View
+        style={[
+          styles.disc,
+          getCenteredStyle(centerX, layout.discY + offsetY, discSize, discSize),
+        ]}>
+        <CharacterHead
+          characterKey={characterKey}
+          size={discSize * HEAD_SIZE_RATIO}
+        />
+      </View>
       <NoteName
         pitch={pitch}
         noteNames={noteNames}
@@ -162,4 +165,14 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  // Sets the character off from a key of its own colour.
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.white,
+  },
 });

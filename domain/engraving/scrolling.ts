@@ -8,8 +8,8 @@ export interface ScrollTrack {
   /** Ascending beats, and the layout's x that is under the playhead at each. */
   readonly beats: readonly number[];
   readonly xs: readonly number[];
-  /** The columns that have notes. */
-  readonly noteColumns: readonly Column[];
+  /** The columns that the child plays: those with notes on a labelled staff. */
+  readonly stepColumns: readonly Column[];
 }
 
 /** The share of the scrolling area that lies left of the playhead and shows played notes. */
@@ -40,7 +40,9 @@ export function createScrollTrack({
       ...xs,
       Math.max(...xs, width - FINAL_BAR_DISTANCE),
     ],
-    noteColumns: columns.filter(column => column.chords.length > 0),
+    stepColumns: columns.filter(({chords}) =>
+      chords.some(({staff}) => staff.labelRow),
+    ),
   };
 }
 
@@ -50,15 +52,15 @@ export function createScrollTrack({
  */
 export function getVisibleMeasureRange(
   {layout, lineLength}: FittedScore,
-  {playheadX, noteColumns}: ScrollTrack,
+  {playheadX, stepColumns}: ScrollTrack,
   currentBeat: number,
 ): {firstIndex: number; lastIndex: number} {
-  const earlierCount = noteColumns.filter(
+  const earlierCount = stepColumns.filter(
     ({beat}) => beat < currentBeat,
   ).length;
-  const previousX = noteColumns[earlierCount - 1]?.x ?? 0;
+  const previousX = stepColumns[earlierCount - 1]?.x ?? 0;
   const nextX =
-    noteColumns.find(({beat}) => beat > currentBeat)?.x ?? layout.width;
+    stepColumns.find(({beat}) => beat > currentBeat)?.x ?? layout.width;
   const left = previousX - (playheadX - layout.headerWidth);
   const right = nextX + (lineLength - playheadX);
   return {

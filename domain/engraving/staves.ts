@@ -25,6 +25,8 @@ export interface StaffContent {
 }
 
 const VERTICAL_GAP = 0.2;
+/** From the highest notehead's centre upwards, for the playhead's pointer. */
+const POINTER_CLEARANCE = 1.2;
 const MINIMUM_STAFF_DISTANCE = 3;
 const STAFF_LINE_THICKNESS = 0.1;
 const STAFF_LINE_YS = [0, 1, 2, 3, 4];
@@ -36,25 +38,31 @@ export function stackStaves(contents: readonly StaffContent[]): {
 } {
   let height = 0;
   let minimumTop = 0;
-  const staves = contents.map(({hand, chords, labelStyle}): StaffLayout => {
-    const clefBox = getShapeBox(createClef(hand, 0));
-    const notesBox = uniteBoxes(chords.map(chord => chord.box));
-    const overhang = -Math.min(notesBox.top, clefBox.top);
-    const top = Math.max(height + VERTICAL_GAP + overhang, minimumTop);
-    const notesBottom =
-      top + Math.max(notesBox.bottom, STAFF_HEIGHT) + VERTICAL_GAP;
-    const labelRow = labelStyle && {
-      ...labelStyle,
-      top: notesBottom,
-      height: LABEL_ROW_HEIGHTS[labelStyle.arrangement],
-    };
-    height = Math.max(
-      notesBottom + (labelRow?.height ?? 0),
-      top + clefBox.bottom,
-    );
-    minimumTop = top + STAFF_HEIGHT + MINIMUM_STAFF_DISTANCE;
-    return {hand, top, labelRow};
-  });
+  const staves = contents.map(
+    ({hand, chords, labelStyle}, index): StaffLayout => {
+      const clefBox = getShapeBox(createClef(hand, 0));
+      const notesBox = uniteBoxes(chords.map(chord => chord.box));
+      const highestNoteY = Math.min(
+        ...chords.flatMap(chord => chord.noteheads.map(head => head.y)),
+      );
+      const pointerTop = index === 0 ? highestNoteY - POINTER_CLEARANCE : 0;
+      const overhang = -Math.min(notesBox.top, clefBox.top, pointerTop);
+      const top = Math.max(height + VERTICAL_GAP + overhang, minimumTop);
+      const notesBottom =
+        top + Math.max(notesBox.bottom, STAFF_HEIGHT) + VERTICAL_GAP;
+      const labelRow = labelStyle && {
+        ...labelStyle,
+        top: notesBottom,
+        height: LABEL_ROW_HEIGHTS[labelStyle.arrangement],
+      };
+      height = Math.max(
+        notesBottom + (labelRow?.height ?? 0),
+        top + clefBox.bottom,
+      );
+      minimumTop = top + STAFF_HEIGHT + MINIMUM_STAFF_DISTANCE;
+      return {hand, top, labelRow};
+    },
+  );
   return {staves, height};
 }
 

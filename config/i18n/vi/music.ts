@@ -11,5 +11,6 @@ export const music: typeof english = {
     si: 'Si',
   },
   hands: {right: 'Tay phải', left: 'Tay trái', both: 'Hai tay'},
+  staff: 'Khuông nhạc',
   keyLabels: {sharp: '{{name}} thăng', flat: '{{name}} giáng'},
 };
