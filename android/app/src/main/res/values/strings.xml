@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Solfari</string>
+    <string name="app_name" translatable="false">Solfari</string>
 </resources>
