@@ -1,9 +1,4 @@
-/**
- * @format
- */
+import {registerApp} from './registerApp.device';
+import {createDeviceServices} from './services/createDeviceServices';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createDeviceServices);
