@@ -37,8 +37,8 @@ export const STAGE_2_LESSONS = defineLessons(2, [
     beatsPerMeasure: 4,
     right: {
       notes: `G4:1 F4:1 E4:2 | F4:1 E4:1 D4:2 | E4:1 C4:1 D4:1 E4:1 | F4:2 F4:2 |
-        G4:1 F4:1 E4:2 | F4:1 E4:1 D4:2 | E4:1 C4:1 D4:1 D4:1 | C4:4 |`,
-      fingers: '543 | 432 | 3123 | 44 | 543 | 432 | 3122 | 1 |',
+        G4:1 F4:1 E4:2 | F4:1 E4:1 D4:2 | E4:2 D4:2 | C4:4 |`,
+      fingers: '543 | 432 | 3123 | 44 | 543 | 432 | 32 | 1 |',
     },
   },
   {
@@ -67,8 +67,8 @@ export const STAGE_2_LESSONS = defineLessons(2, [
     beatsPerMeasure: 4,
     right: {
       notes: `C4:1 C4:1 G4:2 | G4:1 F4:1 E4:2 | D4:1 D4:1 G4:2 | F4:1 E4:1 D4:2 |
-        C4:1 C4:1 G4:2 | G4:1 F4:1 E4:2 | F4:1 E4:1 D4:1 D4:1 | C4:4 |`,
-      fingers: '115 | 543 | 225 | 432 | 115 | 543 | 4322 | 1 |',
+        C4:1 C4:1 G4:2 | G4:1 F4:1 E4:2 | D4:1 D4:1 G4:2 | C4:4 |`,
+      fingers: '115 | 543 | 225 | 432 | 115 | 543 | 225 | 1 |',
     },
   },
   {

@@ -27,8 +27,8 @@ export const STAGE_3_LESSONS = defineLessons(3, [
     beatsPerMeasure: 4,
     left: {
       notes: `C3:1 D3:1 E3:1 F3:1 | G3:1 G3:1 G3:2 | F3:1 F3:1 E3:1 E3:1 | D3:4 |
-        C3:1 D3:1 E3:1 F3:1 | G3:1 G3:1 E3:2 | F3:1 E3:1 D3:1 D3:1 | C3:4 |`,
-      fingers: '5432 | 111 | 2233 | 4 | 5432 | 113 | 2344 | 5 |',
+        C3:1 D3:1 E3:1 F3:1 | G3:1 G3:1 E3:2 | D3:1 E3:1 F3:1 D3:1 | C3:4 |`,
+      fingers: '5432 | 111 | 2233 | 4 | 5432 | 113 | 4324 | 5 |',
     },
   },
   {
@@ -72,8 +72,8 @@ export const STAGE_3_LESSONS = defineLessons(3, [
     beatsPerMeasure: 4,
     left: {
       notes: `C3:2 G3:2 | G3:1 F3:1 E3:1 D3:1 | C3:2 G3:2 | G3:4 |
-        F3:1 F3:1 E3:2 | D3:1 D3:1 G3:2 | F3:1 E3:1 D3:1 D3:1 | C3:4 |`,
-      fingers: '51 | 1234 | 51 | 1 | 223 | 441 | 2344 | 5 |',
+        F3:1 F3:1 E3:2 | D3:1 D3:1 G3:2 | F3:1 E3:1 D3:1 G3:1 | C3:4 |`,
+      fingers: '51 | 1234 | 51 | 1 | 223 | 441 | 2341 | 5 |',
     },
   },
   {
