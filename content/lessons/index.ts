@@ -5,6 +5,9 @@ import {STAGE_3_LESSONS} from './stage03';
 import {STAGE_4_LESSONS} from './stage04';
 import {STAGE_5_LESSONS} from './stage05';
 import {STAGE_6_LESSONS} from './stage06';
+import {STAGE_7_LESSONS} from './stage07';
+import {STAGE_8_LESSONS} from './stage08';
+import {STAGE_9_LESSONS} from './stage09';
 
 export const LESSONS: readonly Lesson[] = [
   ...STAGE_1_LESSONS,
@@ -13,4 +16,7 @@ export const LESSONS: readonly Lesson[] = [
   ...STAGE_4_LESSONS,
   ...STAGE_5_LESSONS,
   ...STAGE_6_LESSONS,
+  ...STAGE_7_LESSONS,
+  ...STAGE_8_LESSONS,
+  ...STAGE_9_LESSONS,
 ];
