@@ -8,6 +8,9 @@ import {STAGE_6_LESSONS} from './stage06';
 import {STAGE_7_LESSONS} from './stage07';
 import {STAGE_8_LESSONS} from './stage08';
 import {STAGE_9_LESSONS} from './stage09';
+import {STAGE_10_LESSONS} from './stage10';
+import {STAGE_11_LESSONS} from './stage11';
+import {STAGE_12_LESSONS} from './stage12';
 
 export const LESSONS: readonly Lesson[] = [
   ...STAGE_1_LESSONS,
@@ -19,4 +22,7 @@ export const LESSONS: readonly Lesson[] = [
   ...STAGE_7_LESSONS,
   ...STAGE_8_LESSONS,
   ...STAGE_9_LESSONS,
+  ...STAGE_10_LESSONS,
+  ...STAGE_11_LESSONS,
+  ...STAGE_12_LESSONS,
 ];
