@@ -11,6 +11,9 @@ import {STAGE_9_LESSONS} from './stage09';
 import {STAGE_10_LESSONS} from './stage10';
 import {STAGE_11_LESSONS} from './stage11';
 import {STAGE_12_LESSONS} from './stage12';
+import {STAGE_13_LESSONS} from './stage13';
+import {STAGE_14_LESSONS} from './stage14';
+import {STAGE_15_LESSONS} from './stage15';
 
 export const LESSONS: readonly Lesson[] = [
   ...STAGE_1_LESSONS,
@@ -25,4 +28,7 @@ export const LESSONS: readonly Lesson[] = [
   ...STAGE_10_LESSONS,
   ...STAGE_11_LESSONS,
   ...STAGE_12_LESSONS,
+  ...STAGE_13_LESSONS,
+  ...STAGE_14_LESSONS,
+  ...STAGE_15_LESSONS,
 ];
