@@ -14,6 +14,9 @@ import {STAGE_12_LESSONS} from './stage12';
 import {STAGE_13_LESSONS} from './stage13';
 import {STAGE_14_LESSONS} from './stage14';
 import {STAGE_15_LESSONS} from './stage15';
+import {STAGE_16_LESSONS} from './stage16';
+import {STAGE_17_LESSONS} from './stage17';
+import {STAGE_18_LESSONS} from './stage18';
 
 export const LESSONS: readonly Lesson[] = [
   ...STAGE_1_LESSONS,
@@ -31,4 +34,7 @@ export const LESSONS: readonly Lesson[] = [
   ...STAGE_13_LESSONS,
   ...STAGE_14_LESSONS,
   ...STAGE_15_LESSONS,
+  ...STAGE_16_LESSONS,
+  ...STAGE_17_LESSONS,
+  ...STAGE_18_LESSONS,
 ];
