@@ -17,6 +17,9 @@ import {STAGE_15_LESSONS} from './stage15';
 import {STAGE_16_LESSONS} from './stage16';
 import {STAGE_17_LESSONS} from './stage17';
 import {STAGE_18_LESSONS} from './stage18';
+import {STAGE_19_LESSONS} from './stage19';
+import {STAGE_20_LESSONS} from './stage20';
+import {STAGE_21_LESSONS} from './stage21';
 
 export const LESSONS: readonly Lesson[] = [
   ...STAGE_1_LESSONS,
@@ -37,4 +40,7 @@ export const LESSONS: readonly Lesson[] = [
   ...STAGE_16_LESSONS,
   ...STAGE_17_LESSONS,
   ...STAGE_18_LESSONS,
+  ...STAGE_19_LESSONS,
+  ...STAGE_20_LESSONS,
+  ...STAGE_21_LESSONS,
 ];
