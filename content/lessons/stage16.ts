@@ -16,9 +16,9 @@ export const STAGE_16_LESSONS = defineLessons(16, [
     tempoBpm: 72,
     beatsPerMeasure: 4,
     right: {
-      notes: `D4:1 E4:1 F4:1 G4:1 | F4:1 E4:1 D4:2 | D4:1 E4:1 F4:1 G4:1 | F4:1 E4:1 D4:2 |
-        C4:1 D4:1 E4:1 D4:1 | C4:4 |`,
-      fingers: '2312 | 132 | 2312 | 132 | 1232 | 1 |',
+      notes: `C4:1 D4:1 E4:1 F4:1 | E4:2 C4:2 | C4:1 D4:1 E4:1 F4:1 | G4:2 G4:2 |
+        A4:1 G4:1 F4:1 E4:1 | D4:2 C4:2 |`,
+      fingers: '1231 | 31 | 1231 | 22 | 3213 | 21 |',
     },
   },
   {
