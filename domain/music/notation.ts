@@ -60,7 +60,7 @@ export function parsePitch(name: string): Pitch {
 
 function addErrorContext(context: string, cause: unknown): SyntaxError {
   const reason = cause instanceof Error ? cause.message : String(cause);
-  return new SyntaxError(`${context}: ${reason}`, {cause});
+  return Object.assign(new SyntaxError(`${context}: ${reason}`), {cause});
 }
 
 function parseChord(text: string): Pitch[] {
