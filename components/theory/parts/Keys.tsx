@@ -1,0 +1,166 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {COLORS, PALETTES, RADII} from '../../../config/theme';
+import type {Point} from '../../../domain/engraving/shapes';
+import {getItemAt} from '../../../domain/getItemAt';
+import {
+  listKeyRectangles,
+  type KeyRectangle,
+} from '../../../domain/music/keyboardGeometry';
+import {parsePitch} from '../../../domain/music/notation';
+import type {Hand} from '../../../domain/music/piece';
+import {getPitchCharacter} from '../../../domain/music/pitch';
+import {getBoxStyle} from '../../music/boxStyle';
+import {KeyNames} from '../../music/KeyNames';
+import {getKeyStyle, getTargetKeyStyle} from '../../music/keyStyle';
+import {useNoteNames} from '../../music/useNoteNames';
+import {convertEdges, useScale, type Edges} from './canvas';
+import {FINGERS} from './hands';
+import {NameTag} from './labels';
+import {PlayingHand, type Fingertip} from './PlayingHand';
+import {Sprite} from './Sprite';
+
+/** Returns the point at canvas height `y` on the centre line of the key `note`, moved by `offsetX`. */
+export type KeyLocator = (note: string, y: number, offsetX?: number) => Point;
+
+interface KeysProps {
+  readonly edges: Edges;
+  /** The lowest and the highest key, such as 'C4 B4'. */
+  readonly range: string;
+  /** The coloured and named keys, such as 'C4 E4'. */
+  readonly lit: string;
+  /** The keys under fingers 1 to 5; see positions.ts. */
+  readonly right?: string;
+  readonly left?: string;
+  /** Whether each lit white key's character looks over the top edge. Default true. */
+  readonly showsHeads?: boolean;
+  readonly children?: (locateKey: KeyLocator) => ReactNode;
+}
+
+const CASE_WIDTH = 6;
+const MAXIMUM_HAND_UNIT = 34;
+const MAXIMUM_HEAD_SIZE = 42;
+const MAXIMUM_NAME_SIZE = 17;
+/** How far fingers 1 to 5 reach past the keys' front edge, in hand units. */
+const FINGER_REACHES = [0.45, 0.9, 1.02, 0.9, 0.6];
+const LIFTED_FINGER_REACH = -0.3;
+/** Moves two thumbs on one key apart, in hand units. */
+const SHARED_KEY_OFFSET = 0.42;
+
+function findKey(keys: readonly KeyRectangle[], note: string): KeyRectangle {
+  return getItemAt(keys, parsePitch(note).midi - getItemAt(keys, 0).midi);
+}
+
+/** A keyboard with lit keys, and the hands that play them. */
+export function Keys({
+  edges,
+  range,
+  lit,
+  right,
+  left,
+  showsHeads = true,
+  children,
+}: KeysProps) {
+  const scale = useScale();
+  const noteNames = useNoteNames();
+  const box = convertEdges(edges);
+  const boxStyle = getBoxStyle(box, scale);
+  const rangeMidis = range.split(' ').map(note => parsePitch(note).midi);
+  const keys = listKeyRectangles(
+    {
+      lowestMidi: getItemAt(rangeMidis, 0),
+      highestMidi: getItemAt(rangeMidis, 1),
+    },
+    boxStyle.width,
+    boxStyle.height,
+  );
+  const keyWidth = getItemAt(keys, 0).width / scale;
+  const handUnit = Math.min(keyWidth, MAXIMUM_HAND_UNIT);
+  const litNotes = lit.split(' ');
+  const litPitches = litNotes.map(parsePitch);
+
+  const locateKey: KeyLocator = (note, y, offsetX = 0) => {
+    const key = findKey(keys, note);
+    return {x: box.left + (key.left + key.width / 2) / scale + offsetX, y};
+  };
+
+  const renderKey = (key: KeyRectangle) => {
+    const pitch = litPitches.find(({midi}) => midi === key.midi);
+    const style = pitch
+      ? getTargetKeyStyle(key, PALETTES[getPitchCharacter(pitch)], false)
+      : getKeyStyle(key, PALETTES.pink, false);
+    return <View key={key.midi} style={style} />;
+  };
+
+  const renderName = (note: string) => {
+    const size = Math.min(keyWidth * 0.43, MAXIMUM_NAME_SIZE);
+    // A hand covers the front of the keys, so the names move to the case.
+    const whiteKeyY = right || left ? box.top - 2 : box.bottom - size * 1.25;
+    const y = findKey(keys, note).isBlack ? box.top + size * 1.25 : whiteKeyY;
+    return (
+      <NameTag key={note} note={note} at={locateKey(note, y)} size={size} />
+    );
+  };
+
+  const renderHead = (note: string) => {
+    const size = Math.min(keyWidth * 1.12, MAXIMUM_HEAD_SIZE);
+    const y = box.top - size * (right || left ? 0.66 : 0.54);
+    const name =
+      `characters/${getPitchCharacter(parsePitch(note))}-head` as const;
+    return (
+      !findKey(keys, note).isBlack && (
+        <Sprite key={note} name={name} at={locateKey(note, y)} width={size} />
+      )
+    );
+  };
+
+  const renderHand = (hand: Hand, position: string) => {
+    const tokens = position.split(' ');
+    const sharesThumbKey = right?.split(' ')[0] === left?.split(' ')[0];
+    const thumbOffset = sharesThumbKey ? SHARED_KEY_OFFSET * handUnit : 0;
+    const fingertips = FINGERS.map((finger, index): Fingertip => {
+      const token = getItemAt(tokens, index);
+      const note = token.replace(/[()]/g, '');
+      const key = findKey(keys, note);
+      const reach =
+        token === note ? getItemAt(FINGER_REACHES, index) : LIFTED_FINGER_REACH;
+      const y = key.isBlack
+        ? box.top + key.height / scale - 0.2 * handUnit
+        : box.bottom - reach * handUnit;
+      const offsetX = finger === 1 ? thumbOffset : 0;
+      return {
+        ...locateKey(note, y, hand === 'right' ? offsetX : -offsetX),
+        finger,
+        isPressing: litNotes.includes(token),
+      };
+    });
+    return (
+      <PlayingHand
+        hand={hand}
+        fingertips={fingertips}
+        frontY={box.bottom}
+        unit={handUnit}
+      />
+    );
+  };
+
+  const caseStyle = {
+    backgroundColor: COLORS.piano,
+    borderRadius: (RADII.key / 2) * scale,
+    boxShadow: `0px 0px 0px ${CASE_WIDTH * scale}px ${COLORS.piano}`,
+  };
+  return (
+    <>
+      <View style={[boxStyle, caseStyle]}>
+        {keys.filter(key => !key.isBlack).map(renderKey)}
+        {keys.filter(key => key.isBlack).map(renderKey)}
+        <KeyNames keys={keys} noteNames={noteNames} opacity={0} />
+      </View>
+      {showsHeads && litNotes.map(renderHead)}
+      {left && renderHand('left', left)}
+      {right && renderHand('right', right)}
+      {litNotes.map(renderName)}
+      {children?.(locateKey)}
+    </>
+  );
+}

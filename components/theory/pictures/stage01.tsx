@@ -1,0 +1,97 @@
+import {Arrow} from '../parts/Arrow';
+import {SIDE_CARD, SIDE_KEYS, WIDE_CARD} from '../parts/canvas';
+import {Card} from '../parts/Card';
+import {OpenHand} from '../parts/hands';
+import {Highlight} from '../parts/Highlight';
+import {Keys} from '../parts/Keys';
+import {RIGHT_HAND} from '../parts/positions';
+import {RhythmCard} from '../parts/RhythmCard';
+import {Scene} from '../parts/Scene';
+import {Sprite} from '../parts/Sprite';
+import {StaffCard} from '../parts/StaffCard';
+
+export const STAGE_1_PICTURES = {
+  theoryPosture: (
+    <Scene guide="do" pose="none">
+      <Sprite name="theory/posture" at={{x: 280, y: 120}} width={340} />
+    </Scene>
+  ),
+  theoryFingerNumbers: (
+    <Scene guide="do" pose="wave">
+      <Sprite name="theory/roundHand" at={{x: 246, y: 130}} width={220} />
+      <Card edges={[370, 24, 556, 214]} />
+      <OpenHand
+        hand="right"
+        at={{x: 464, y: 122}}
+        size={170}
+        lit={{1: 'do', 2: 're', 3: 'mi', 4: 'fa', 5: 'sol'}}
+      />
+    </Scene>
+  ),
+  theoryFindC: (
+    <Scene guide="do">
+      <Sprite name="theory/wholePiano" at={{x: 352, y: 28}} width={408} />
+      <Keys
+        edges={[154, 124, 550, 228]}
+        range="F3 B4"
+        lit="C4"
+        showsHeads={false}>
+        {key => (
+          <>
+            <Sprite name="theory/roof" at={key('D4', 92)} width={116} />
+            <Sprite name="props/starSmall" at={key('C#4', 156)} width={22} />
+            <Sprite name="props/starSmall" at={key('D#4', 156)} width={22} />
+            <Sprite
+              name="characters/do-head"
+              at={key('C4', 180, -2)}
+              width={38}
+            />
+            <Arrow from={{x: 330, y: 52}} to={key('C4', 146, -8)} />
+          </>
+        )}
+      </Keys>
+    </Scene>
+  ),
+  theoryQuarterAndHalf: (
+    <Scene guide="do">
+      <StaffCard edges={SIDE_CARD} right="C4:2" beats={2}>
+        {note => (
+          <Highlight from={note(0, -24, -13)} to={note(0, 24, 13)} color="do" />
+        )}
+      </StaffCard>
+      <RhythmCard
+        edges={[306, 14, 558, 222]}
+        rhythm="1 2"
+        beats={3}
+        counts="112"
+        sprites={[
+          [0.5, 'theory/paw', 42],
+          [2, 'theory/longPaw', 122],
+        ]}
+      />
+    </Scene>
+  ),
+  theoryNoteD: (
+    <Scene guide="do" guidePicture="characters/re-point">
+      <StaffCard edges={SIDE_CARD} right="D4:2" beats={2} markedNoteIndex={0} />
+      <Keys edges={SIDE_KEYS} range="B3 A4" lit="D4" right={RIGHT_HAND.c} />
+    </Scene>
+  ),
+  theoryNoteE: (
+    <Scene guide="do" guidePicture="characters/mi-point">
+      <StaffCard edges={SIDE_CARD} right="E4:2" beats={2} markedNoteIndex={0} />
+      <Keys edges={SIDE_KEYS} range="B3 A4" lit="E4" right={RIGHT_HAND.c} />
+    </Scene>
+  ),
+  theoryWholeNote: (
+    <Scene guide="do" pose="sing">
+      <RhythmCard
+        edges={WIDE_CARD}
+        rhythm="4"
+        counts="1234"
+        sprites={[0.5, 1.5, 2.5, 3.5].map(beat => [beat, 'theory/paw', 42])}>
+        {beat => <Arrow from={beat(0.85, -51)} to={beat(3.85, -51)} />}
+      </RhythmCard>
+    </Scene>
+  ),
+};
