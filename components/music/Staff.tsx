@@ -89,7 +89,10 @@ export const Staff = memo(function StaffView({
   const visibleRange = getVisibleMeasureRange(score, track, currentBeat);
   const firstIndex = useDeferredValue(visibleRange.firstIndex);
   const lastIndex = useDeferredValue(visibleRange.lastIndex, firstIndex);
-  const column = track.stepColumns.find(({beat}) => beat >= currentBeat);
+  const {stepColumns} = track;
+  const column =
+    stepColumns.find(({beat}) => beat >= currentBeat) ??
+    stepColumns[stepColumns.length - 1];
 
   return (
     <ScoreFrame score={score} width={width} height={height}>

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, PALETTES, RADII} from '../../config/theme';
+import type {Point} from '../../domain/engraving/shapes';
 import {
   getUncoveredSpan,
   type KeyRectangle,
@@ -29,18 +30,18 @@ interface TargetKeyProps extends KeyTarget {
 
 /** In points. The character stays clear of the other keys, because a child taps on it. */
 interface TargetLayout {
-  readonly upperCenterX: number;
+  readonly nameX: number;
   readonly nameWidth: number;
   readonly nameY: number;
   readonly maximumFontSize: number;
-  readonly badgeY: number;
+  readonly badgeCenter: Point;
   readonly badgeSize: number;
   readonly discY: number;
   readonly discSize: number;
 }
 
 /** A bold character's width, as a share of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.52;
+const CHARACTER_WIDTH_RATIO = 0.58;
 const HEAD_SIZE_RATIO = 0.9;
 const PRESSED_OFFSET_RATIO = 0.03;
 
@@ -50,18 +51,28 @@ function getWhiteKeyLayout(
 ): TargetLayout {
   const {width, height} = key;
   const span = getUncoveredSpan(keys, key);
-  return {
-    upperCenterX: span.left + span.width / 2,
-    nameWidth: span.width,
+  const discSize = Math.min(width * 0.84, height * 0.38);
+  const discTop = height * 0.935 - discSize;
+  const layout = {
+    nameX: span.left + span.width / 2,
     nameY: height * 0.17,
-    maximumFontSize: height * 0.17,
-    badgeY: height * 0.41,
+    nameWidth: span.width,
+    maximumFontSize: Math.min(height * 0.17, width * 0.45),
+    discY: discTop + discSize / 2,
+    discSize,
+  };
+  // A tall key has room for the badge below the black keys.
+  if (discTop - width * 0.85 >= height / 2) {
+    const badgeCenter = {x: key.left + width / 2, y: discTop - width * 0.47};
+    return {...layout, badgeCenter, badgeSize: width * 0.75};
+  }
+  return {
+    ...layout,
+    badgeCenter: {x: layout.nameX, y: height * 0.41},
     badgeSize: Math.min(
       Math.max(span.width * 0.9, width * 0.56),
       height * 0.28,
     ),
-    discY: height * 0.745,
-    discSize: Math.min(width * 0.84, height * 0.38),
   };
 }
 
@@ -69,11 +80,11 @@ function getWhiteKeyLayout(
 function getBlackKeyLayout({left, width, height}: KeyRectangle): TargetLayout {
   const discSize = Math.min(width * 1.1, height * 0.55);
   return {
-    upperCenterX: left + width / 2,
+    nameX: left + width / 2,
     nameWidth: width * 0.86,
     nameY: height * 0.4,
     maximumFontSize: height * 0.25,
-    badgeY: height * 0.76,
+    badgeCenter: {x: left + width / 2, y: height * 0.76},
     badgeSize: Math.min(width * 0.92, height * 0.44),
     discY: height * 0.27 - discSize / 2,
     discSize,
@@ -122,7 +133,7 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
   const layout = rectangle.isBlack
     ? getBlackKeyLayout(rectangle)
     : getWhiteKeyLayout(keys, rectangle);
-  const {upperCenterX, nameWidth, discSize} = layout;
+  const {nameX, nameWidth, badgeCenter, discSize} = layout;
   const centerX = rectangle.left + rectangle.width / 2;
   const offsetY = isPressed ? rectangle.height * PRESSED_OFFSET_RATIO : 0;
   const characterKey = getPitchCharacter(pitch);
@@ -149,7 +160,7 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
         noteNames={noteNames}
         fontSize={fontSize}
         style={getCenteredStyle(
-          upperCenterX,
+          nameX,
           layout.nameY + offsetY,
           rectangle.width * 2,
           fontSize * 2,
@@ -159,7 +170,7 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
         <FingerBadge
           finger={finger}
           hand={hand}
-          center={{x: upperCenterX, y: layout.badgeY + offsetY}}
+          center={{x: badgeCenter.x, y: badgeCenter.y + offsetY}}
           size={layout.badgeSize}
         />
       )}

@@ -30,10 +30,11 @@ const SIDE_MARGIN = 0.6;
 const TOP_MARGIN = 0.1;
 const BOTTOM_MARGIN = 0.55;
 /** A tall card does not enlarge the notes past the point where fewer beats than this fit. */
-const MINIMUM_VISIBLE_BEATS = 6;
+const MINIMUM_VISIBLE_BEATS = 5.5;
+const MINIMUM_STRETCH = 0.75;
 const MAXIMUM_STRETCH = 2;
 /** Layouts converge on the available width, because only the duration-based distances stretch. */
-const STRETCH_PASS_COUNT = 3;
+const STRETCH_PASS_COUNT = 4;
 
 /** Returns the largest scale at which the layout's height and `lineLength` fit in `size`. */
 function getStaffSpace(
@@ -96,13 +97,13 @@ export function fitStaticScore(
     ...options,
     labelledHands: options.showsNoteNames ? BOTH_HANDS : [],
   };
-  let layout = layOutScore(piece, scoreOptions);
+  let stretch = MINIMUM_STRETCH;
+  let layout = layOutScore(piece, {...scoreOptions, stretch});
   const staffSpace = getStaffSpace(layout, options, layout.width);
   const availableLength = getAvailableLength(layout, options, staffSpace);
   if (layout.measures.length === 0) {
     return centerScore(layout, options, staffSpace, availableLength);
   }
-  let stretch = 1;
   for (let pass = 0; pass < STRETCH_PASS_COUNT; pass++) {
     const ratio =
       (availableLength - layout.headerWidth) /

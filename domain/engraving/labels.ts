@@ -18,7 +18,7 @@ export interface Label {
 }
 
 export const LABEL_FONT_SIZE = 1.15;
-export const LABEL_ACCIDENTAL_WIDTH = 0.55;
+const LABEL_ACCIDENTAL_WIDTH = 0.55;
 const HEAD_SIZE = 2;
 const NAME_HEIGHT = 1.45;
 const NAME_PADDING = 0.2;

@@ -1,3 +1,4 @@
+import {getItemAt} from '../getItemAt';
 import type {FittedScore} from './fitScore';
 import {COLUMN_PADDING, type Column} from './layOutMeasure';
 
@@ -5,7 +6,7 @@ import {COLUMN_PADDING, type Column} from './layOutMeasure';
 export interface ScrollTrack {
   /** The playhead's fixed distance from the start of the staff lines. */
   readonly playheadX: number;
-  /** Ascending beats, and the layout's x that is under the playhead at each. */
+  /** Ascending beats, and the layout's x that is under the playhead at each. The last note stays there. */
   readonly beats: readonly number[];
   readonly xs: readonly number[];
   /** The columns that the child plays: those with notes on a labelled staff. */
@@ -16,30 +17,20 @@ export interface ScrollTrack {
 const PLAYED_AREA_RATIO = 0.24;
 /** The longest count-in that scrolls. Before it, the notes wait. */
 const LEAD_IN_BEATS = 4;
-/** At the end, the final bar line stops this far right of the playhead. */
-const FINAL_BAR_DISTANCE = 2.5;
 
 export function createScrollTrack({
   layout,
   lineLength,
 }: FittedScore): ScrollTrack {
-  const {headerWidth, beatWidth, measures, width} = layout;
+  const {headerWidth, beatWidth, measures} = layout;
   const columns = measures.flatMap(measure => measure.columns);
   const xs = columns.map(column => column.x);
   const widestLeft = Math.max(...columns.map(column => column.leftWidth));
   const playedWidth = (lineLength - headerWidth) * PLAYED_AREA_RATIO;
   return {
     playheadX: headerWidth + Math.max(playedWidth, widestLeft + COLUMN_PADDING),
-    beats: [
-      -LEAD_IN_BEATS,
-      ...columns.map(column => column.beat),
-      Math.max(...measures.map(measure => measure.endBeat)),
-    ],
-    xs: [
-      Math.min(...xs) - LEAD_IN_BEATS * beatWidth,
-      ...xs,
-      Math.max(...xs, width - FINAL_BAR_DISTANCE),
-    ],
+    beats: [-LEAD_IN_BEATS, ...columns.map(column => column.beat)],
+    xs: [getItemAt(xs, 0) - LEAD_IN_BEATS * beatWidth, ...xs],
     stepColumns: columns.filter(({chords}) =>
       chords.some(({staff}) => staff.labelRow),
     ),

@@ -34,7 +34,7 @@ export interface BeamShape {
 
 export type Shape = GlyphShape | LineShape | BeamShape;
 
-export const BEAM_THICKNESS = 0.5;
+const BEAM_THICKNESS = 0.5;
 
 export function createGlyph(name: GlyphName, x: number, y: number): GlyphShape {
   return {kind: 'glyph', name, x, y};

@@ -27,6 +27,8 @@ export interface StaffContent {
 const VERTICAL_GAP = 0.2;
 /** From the highest notehead's centre upwards, for the playhead's pointer. */
 const POINTER_CLEARANCE = 1.2;
+/** Keeps the right hand's labels from reading as the bass staff's. */
+const LOWER_STAFF_CLEARANCE = 0.45;
 const MINIMUM_STAFF_DISTANCE = 3;
 const STAFF_LINE_THICKNESS = 0.1;
 const STAFF_LINE_YS = [0, 1, 2, 3, 4];
@@ -45,8 +47,11 @@ export function stackStaves(contents: readonly StaffContent[]): {
       const highestNoteY = Math.min(
         ...chords.flatMap(chord => chord.noteheads.map(head => head.y)),
       );
-      const pointerTop = index === 0 ? highestNoteY - POINTER_CLEARANCE : 0;
-      const overhang = -Math.min(notesBox.top, clefBox.top, pointerTop);
+      const clearanceTop =
+        index === 0
+          ? highestNoteY - POINTER_CLEARANCE
+          : Math.min(notesBox.top, 0) - LOWER_STAFF_CLEARANCE;
+      const overhang = -Math.min(notesBox.top, clefBox.top, clearanceTop);
       const top = Math.max(height + VERTICAL_GAP + overhang, minimumTop);
       const notesBottom =
         top + Math.max(notesBox.bottom, STAFF_HEIGHT) + VERTICAL_GAP;

@@ -6,8 +6,9 @@ import {chromium} from '@playwright/test';
 import {FONTS} from '../../config/theme';
 import {STAGES} from '../../content';
 import {LANGUAGES} from '../../domain/language';
+import {BROWSER_SETUP} from '../../test/e2e/browserSetup';
 
-const METRO_URL = 'http://127.0.0.1:8081';
+const {baseURL, launchOptions} = BROWSER_SETUP.use;
 const OUTPUT_DIRECTORY = 'build/contact-sheet';
 const BUNDLE_TIMEOUT_MS = 300_000;
 const FONT_FACES = Object.values(FONTS).map(
@@ -18,7 +19,7 @@ const PAGE_HTML = `<!doctype html><meta charset="utf-8"><style>${FONT_FACES.join
 <div id="root"></div><script src="/dev/contactSheet.bundle?platform=web&dev=true"></script>`;
 
 async function captureContactSheets(groups: readonly string[]): Promise<void> {
-  const browser = await chromium.launch({executablePath: '/usr/bin/chromium'});
+  const browser = await chromium.launch(launchOptions);
   try {
     const page = await browser.newPage({viewport: {width: 1960, height: 800}});
     await page.route('**/contact-sheet?*', route =>
@@ -27,7 +28,7 @@ async function captureContactSheets(groups: readonly string[]): Promise<void> {
     for (const language of LANGUAGES) {
       for (const group of groups) {
         await page.goto(
-          `${METRO_URL}/contact-sheet?language=${language}&group=${group}`,
+          `${baseURL}/contact-sheet?language=${language}&group=${group}`,
           {
             timeout: BUNDLE_TIMEOUT_MS,
             waitUntil: 'networkidle',
