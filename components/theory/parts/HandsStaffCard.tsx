@@ -24,6 +24,7 @@ export function HandsStaffCard({
       <StaffCard
         edges={WIDE_CARD}
         staffEdges={[250, 14, 550, 222]}
+        showsNames={false}
         {...staffProps}
       />
       <OpenHand

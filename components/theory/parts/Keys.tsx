@@ -8,14 +8,14 @@ import {
   type KeyRectangle,
 } from '../../../domain/music/keyboardGeometry';
 import {parsePitch} from '../../../domain/music/notation';
-import type {Hand} from '../../../domain/music/piece';
+import type {Finger, Hand} from '../../../domain/music/piece';
 import {getPitchCharacter} from '../../../domain/music/pitch';
 import {getBoxStyle} from '../../music/boxStyle';
 import {KeyNames} from '../../music/KeyNames';
 import {getKeyStyle, getTargetKeyStyle} from '../../music/keyStyle';
 import {useNoteNames} from '../../music/useNoteNames';
 import {convertEdges, useScale, type Edges} from './canvas';
-import {FINGERS} from './hands';
+import {FingerNumber, FINGERS} from './hands';
 import {NameTag} from './labels';
 import {PlayingHand, type Fingertip} from './PlayingHand';
 import {Sprite} from './Sprite';
@@ -32,6 +32,8 @@ interface KeysProps {
   /** The keys under fingers 1 to 5; see positions.ts. */
   readonly right?: string;
   readonly left?: string;
+  /** Left-hand finger numbers, which replace the names of the lit keys. */
+  readonly leftFingers?: readonly Finger[];
   /** Whether each lit white key's character looks over the top edge. Default true. */
   readonly showsHeads?: boolean;
   readonly children?: (locateKey: KeyLocator) => ReactNode;
@@ -42,8 +44,8 @@ const MAXIMUM_HAND_UNIT = 34;
 const MAXIMUM_HEAD_SIZE = 42;
 const MAXIMUM_NAME_SIZE = 17;
 /** How far fingers 1 to 5 reach past the keys' front edge, in hand units. */
-const FINGER_REACHES = [0.45, 0.9, 1.02, 0.9, 0.6];
-const LIFTED_FINGER_REACH = -0.3;
+const FINGER_REACHES = [0.22, 0.95, 1.1, 0.95, 0.55];
+const LIFTED_FINGER_REACH = -0.2;
 /** Moves two thumbs on one key apart, in hand units. */
 const SHARED_KEY_OFFSET = 0.42;
 
@@ -58,6 +60,7 @@ export function Keys({
   lit,
   right,
   left,
+  leftFingers,
   showsHeads = true,
   children,
 }: KeysProps) {
@@ -92,11 +95,23 @@ export function Keys({
     return <View key={key.midi} style={style} />;
   };
 
-  const renderName = (note: string) => {
+  const renderLabel = (note: string, index: number) => {
     const size = Math.min(keyWidth * 0.43, MAXIMUM_NAME_SIZE);
     // A hand covers the front of the keys, so the names move to the case.
     const whiteKeyY = right || left ? box.top - 2 : box.bottom - size * 1.25;
     const y = findKey(keys, note).isBlack ? box.top + size * 1.25 : whiteKeyY;
+    const finger = leftFingers?.[index];
+    if (finger) {
+      return (
+        <FingerNumber
+          key={note}
+          finger={finger}
+          hand="left"
+          at={locateKey(note, y)}
+          size={size * 1.6}
+        />
+      );
+    }
     return (
       <NameTag key={note} note={note} at={locateKey(note, y)} size={size} />
     );
@@ -159,7 +174,7 @@ export function Keys({
       {showsHeads && litNotes.map(renderHead)}
       {left && renderHand('left', left)}
       {right && renderHand('right', right)}
-      {litNotes.map(renderName)}
+      {litNotes.map(renderLabel)}
       {children?.(locateKey)}
     </>
   );

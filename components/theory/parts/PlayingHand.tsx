@@ -27,17 +27,22 @@ interface PlayingHandProps {
 const SKIN = {fill: '#FBD2AB', edge: '#D99562'};
 /** For a right hand, from the keys' front edge under finger 3. */
 const KNUCKLES: Record<Finger, Point> = {
-  1: {x: -0.4, y: 1.75},
-  2: {x: -0.72, y: 0.85},
-  3: {x: -0.02, y: 0.75},
-  4: {x: 0.66, y: 0.85},
-  5: {x: 1.2, y: 1.15},
+  1: {x: -0.45, y: 1.85},
+  2: {x: -0.76, y: 0.7},
+  3: {x: -0.02, y: 0.6},
+  4: {x: 0.7, y: 0.7},
+  5: {x: 1.28, y: 0.9},
 };
 const PALM_PATH =
-  'M-1.04 0.72Q0.1 0.3 1.46 0.9Q1.7 1.7 1 2.25V2.5H-0.6V2.25Q-1.15 1.7 -1.04 0.72Z';
-const SLEEVE = {x: -0.8, y: 2.3, width: 2, height: 6, rx: 0.25};
-const FINGER_WIDTH = 0.66;
-const THUMB_WIDTH = 0.76;
+  'M-1.1 0.5Q0.1 0.15 1.6 0.62Q1.65 1.6 1 2.15V2.5H-0.6V2.15Q-1.15 1.7 -1.1 0.5Z';
+const SLEEVE = {x: -0.8, y: 2.2, width: 2, height: 6, rx: 0.25};
+const FINGER_WIDTHS: Record<Finger, number> = {
+  1: 0.84,
+  2: 0.66,
+  3: 0.66,
+  4: 0.64,
+  5: 0.56,
+};
 const OUTLINE_WIDTH = 0.13;
 const BADGE_SIZE = 0.82;
 /** The thumb passes under the fingers, and finger 3 crosses over them. */
@@ -78,7 +83,7 @@ export function PlayingHand({
       strokeLinecap: 'round',
       transform,
     } as const;
-    const width = finger === 1 ? THUMB_WIDTH : FINGER_WIDTH;
+    const width = FINGER_WIDTHS[finger];
     return (
       <Fragment key={finger}>
         <Path

@@ -38,17 +38,20 @@ interface RhythmCardProps extends Pick<
     name: PictureName,
     width: number,
   ])[];
+  /** The size of the notes. */
+  readonly staffSpace?: number;
   readonly children?: (locateBeat: BeatLocator) => ReactNode;
 }
 
-const STAFF_SPACE = 17;
+const DEFAULT_STAFF_SPACE = 19;
 const SIDE_PADDING = 14;
 const BAR_HALF_HEIGHT = 29;
 const BAR_GAP = 4;
 /** Heights above the card's bottom edge. */
 const COUNT_OFFSET = 21;
 const BAR_OFFSET = 70;
-const TOP_LINE_OFFSET = 180;
+/** In staff spaces, from the staff's top line to the top of the bars. */
+const NOTATION_HEIGHT = 4.6;
 /** Has an upward stem, no ledger line and its dot at its own height. */
 const RHYTHM_PITCH = 'F4';
 
@@ -100,6 +103,7 @@ export function RhythmCard({
   rhythm,
   counts,
   sprites,
+  staffSpace = DEFAULT_STAFF_SPACE,
   children,
   ...meter
 }: RhythmCardProps) {
@@ -117,7 +121,7 @@ export function RhythmCard({
   });
 
   const getX = (startBeat: number, durationBeats: number) =>
-    locateBeat(startBeat + Math.min(durationBeats, 1) / 2).x / STAFF_SPACE;
+    locateBeat(startBeat + Math.min(durationBeats, 1) / 2).x / staffSpace;
   const measurePaths = listMeasures(piece).map(measure => {
     const notes = piece.notes.filter(
       ({startBeat}) =>
@@ -132,7 +136,7 @@ export function RhythmCard({
               left: x - 0.07,
               top: 0,
               right: x + 0.07,
-              bottom: 9.8,
+              bottom: 9,
             },
           ]
         : [];
@@ -141,7 +145,8 @@ export function RhythmCard({
       formatPath(barLines)
     );
   });
-  const topLineY = box.bottom - TOP_LINE_OFFSET;
+  const topLineY =
+    locateBeat(0, -BAR_HALF_HEIGHT).y - NOTATION_HEIGHT * staffSpace;
 
   return (
     <>
@@ -163,7 +168,7 @@ export function RhythmCard({
       <ScoreCanvas box={box} staffSpace={scale}>
         <Path
           d={measurePaths.join('')}
-          transform={`matrix(${STAFF_SPACE} 0 0 ${STAFF_SPACE} 0 ${topLineY})`}
+          transform={`matrix(${staffSpace} 0 0 ${staffSpace} 0 ${topLineY})`}
           fill={COLORS.textPrimary}
         />
       </ScoreCanvas>

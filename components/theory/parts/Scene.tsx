@@ -19,8 +19,8 @@ const SKY_CENTER = {x: CANVAS_WIDTH / 2, y: 67};
 /** Wider than the canvas, so that the landmarks at its sides stay clear of the explanation. */
 const GROUND_WIDTH = 690;
 const GROUND_CENTER = {x: CANVAS_WIDTH / 2 - 12, y: 128};
-const GUIDE_CENTER = {x: 70, y: 152};
-const GUIDE_SIZE = 180;
+const GUIDE_CENTER = {x: 66, y: 154};
+const GUIDE_SIZE = 174;
 
 interface SceneProps {
   /** The guide character of the land whose scenery is shown. */

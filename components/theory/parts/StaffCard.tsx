@@ -6,7 +6,12 @@ import type {Point} from '../../../domain/engraving/shapes';
 import {getItemAt} from '../../../domain/getItemAt';
 import {getPitchCharacter} from '../../../domain/music/pitch';
 import {getBoxStyle} from '../../music/boxStyle';
-import {StaticStaff, useStaticScore} from '../../music/StaticStaff';
+import {Measure} from '../../music/Measure';
+import {ScoreFrame} from '../../music/ScoreFrame';
+import {StaffHeader} from '../../music/StaffHeader';
+import {StaffLines} from '../../music/StaffLines';
+import {useStaticScore} from '../../music/StaticStaff';
+import {useNoteNames} from '../../music/useNoteNames';
 import {convertEdges, useScale, type Edges} from './canvas';
 import {Card} from './Card';
 import {parseExample, type ExampleNotation} from './parseExample';
@@ -18,15 +23,22 @@ export type NoteLocator = (
   offsetY?: number,
 ) => Point;
 
+/** Returns the point at `x` and `y` staff spaces from the left end of the top line. */
+type StaffLocator = (x: number, y: number) => Point;
+
 interface StaffCardProps extends ExampleNotation {
   readonly edges: Edges;
   /** The staff's area, where it must leave part of the card to `children`. */
   readonly staffEdges?: Edges;
-  readonly showsMeter?: boolean;
+  /** Default true. Without the row of names the staff is larger, and the noteheads keep their colours. */
+  readonly showsNames?: boolean;
   /** The index of a note whose line or space is tinted across the staff. */
   readonly markedNoteIndex?: number;
   /** Drawn on the card, under the notation. */
-  readonly children?: (locateNote: NoteLocator) => ReactNode;
+  readonly children?: (
+    locateNote: NoteLocator,
+    locateOnStaff: StaffLocator,
+  ) => ReactNode;
 }
 
 const VERTICAL_PADDING = 4;
@@ -38,7 +50,7 @@ const MARK_OPACITY = 0.4;
 export function StaffCard({
   edges,
   staffEdges = edges,
-  showsMeter = false,
+  showsNames = true,
   markedNoteIndex,
   children,
   ...notation
@@ -54,19 +66,29 @@ export function StaffCard({
     scale,
   );
   const piece = parseExample(notation);
-  const staffProps = {
+  const size = {width: boxStyle.width, height: boxStyle.height};
+  const score = useStaticScore({
     piece,
-    width: boxStyle.width,
-    height: boxStyle.height,
-    showsTimeSignature: showsMeter,
-  };
-  const score = useStaticScore(staffProps);
+    ...size,
+    showsNoteNames: showsNames,
+    showsTimeSignature: false,
+  });
+  const noteNames = useNoteNames();
 
   const locateNote: NoteLocator = (noteIndex, offsetX = 0, offsetY = 0) => {
     const {x, y} = getNotePosition(score, getItemAt(piece.notes, noteIndex));
     return {
       x: (boxStyle.left + x) / scale + offsetX,
       y: (boxStyle.top + y) / scale + offsetY,
+    };
+  };
+
+  const locateOnStaff: StaffLocator = (x, y) => {
+    const {origin, layout, staffSpace} = score;
+    const topLineY = getItemAt(layout.staves, 0).top;
+    return {
+      x: (boxStyle.left + origin.x + x * staffSpace) / scale,
+      y: (boxStyle.top + origin.y + (topLineY + y) * staffSpace) / scale,
     };
   };
 
@@ -88,12 +110,24 @@ export function StaffCard({
   return (
     <>
       <Card edges={edges} />
-      {children?.(locateNote)}
+      {children?.(locateNote, locateOnStaff)}
       <View style={boxStyle}>
         {markedNoteIndex !== undefined && (
           <View style={getMarkStyle(markedNoteIndex)} />
         )}
-        <StaticStaff {...staffProps} />
+        <ScoreFrame score={score} {...size}>
+          <StaffLines score={score} />
+          <StaffHeader score={score} />
+          {score.layout.measures.map(measure => (
+            <Measure
+              key={measure.startBeat}
+              score={score}
+              measure={measure}
+              currentBeat={0}
+              noteNames={noteNames}
+            />
+          ))}
+        </ScoreFrame>
       </View>
     </>
   );

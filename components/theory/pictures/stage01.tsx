@@ -88,9 +88,10 @@ export const STAGE_1_PICTURES = {
       <RhythmCard
         edges={WIDE_CARD}
         rhythm="4"
+        staffSpace={40}
         counts="1234"
         sprites={[0.5, 1.5, 2.5, 3.5].map(beat => [beat, 'theory/paw', 42])}>
-        {beat => <Arrow from={beat(0.85, -51)} to={beat(3.85, -51)} />}
+        {beat => <Arrow from={beat(1.05, -73)} to={beat(3.85, -73)} />}
       </RhythmCard>
     </Scene>
   ),

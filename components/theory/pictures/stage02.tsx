@@ -11,7 +11,7 @@ export const STAGE_2_PICTURES = {
     <Scene guide="do" pose="cheer">
       <Keys
         edges={[176, 56, 536, 152]}
-        range="B3 C5"
+        range="A3 B4"
         lit={RIGHT_HAND.c}
         right={RIGHT_HAND.c}
       />
@@ -32,14 +32,20 @@ export const STAGE_2_PICTURES = {
       <Arrow from={{x: 36, y: 190}} to={{x: 36, y: 50}} />
       <StaffCard
         edges={WIDE_CARD}
-        right="C4:1 D4:1 E4:1 F4:1 | G4:4"
+        right="C4:1 D4:1 E4:1 | F4:1 G4:2"
+        beats={3}
         markedNoteIndex={4}
       />
     </Scene>
   ),
   theoryStepAndSkip: (
     <Scene guide="do" pose="encourage">
-      <StaffCard edges={[146, 8, 346, 112]} right="C4:1 D4:1" beats={2} />
+      <StaffCard
+        edges={[146, 8, 346, 112]}
+        right="C4:1 D4:1"
+        beats={2}
+        showsNames={false}
+      />
       <Keys
         edges={[152, 160, 340, 230]}
         range="C4 F4"
@@ -57,7 +63,12 @@ export const STAGE_2_PICTURES = {
           </>
         )}
       </Keys>
-      <StaffCard edges={[358, 8, 558, 112]} right="C4:1 E4:1" beats={2} />
+      <StaffCard
+        edges={[358, 8, 558, 112]}
+        right="C4:1 E4:1"
+        beats={2}
+        showsNames={false}
+      />
       <Keys
         edges={[364, 160, 552, 230]}
         range="C4 F4"

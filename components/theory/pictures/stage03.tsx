@@ -59,20 +59,24 @@ export const STAGE_3_PICTURES = {
         edges={WIDE_CARD}
         staffEdges={[254, 14, 550, 222]}
         left="C3:1 D3:1 E3:1 F3:1"
-        markedNoteIndex={3}
-      />
+        markedNoteIndex={3}>
+        {(_, staff) => (
+          <Highlight from={staff(2.4, -0.15)} to={staff(3.6, 2.15)} />
+        )}
+      </StaffCard>
       <OpenHand hand="left" at={{x: 206, y: 116}} size={96} lit={{2: 'fa'}} />
     </Scene>
   ),
   theoryTakeTurns: (
     <Scene guide="do">
       <HandsStaffCard
-        right="E4:2 C4:2 | r:4"
-        left="r:4 | E3:2 C3:2"
+        right="E4:1 C4:1 | r:2"
+        left="r:2 | E3:1 C3:1"
+        beats={2}
         rightFingers={{1: 'do', 3: 'mi'}}
         leftFingers={{3: 'mi', 5: 'do'}}>
         {note => (
-          <Arrow from={note(1, 18, 4)} to={note(2, -6, -36)} rise={10} />
+          <Arrow from={note(1, 18, 4)} to={note(2, -4, -16)} rise={10} />
         )}
       </HandsStaffCard>
       <Sprite
@@ -92,11 +96,12 @@ export const STAGE_3_PICTURES = {
   theoryEndTogether: (
     <Scene guide="do" pose="cheer">
       <HandsStaffCard
-        right="E4:2 D4:2 | C4:4"
-        left="r:4 | C3:4"
+        right="E4:1 D4:1 | C4:2"
+        left="r:2 | C3:2"
+        beats={2}
         rightFingers={{1: 'do'}}
         leftFingers={{5: 'do'}}>
-        {note => <Highlight from={note(3, -28, -20)} to={note(2, 28, 48)} />}
+        {note => <Highlight from={note(3, -22, -56)} to={note(2, 22, 30)} />}
       </HandsStaffCard>
     </Scene>
   ),

@@ -1,0 +1,88 @@
+import {SIDE_CARD, SIDE_KEYS, WIDE_CARD} from '../parts/canvas';
+import {OpenHand} from '../parts/hands';
+import {Highlight} from '../parts/Highlight';
+import {Keys} from '../parts/Keys';
+import {LEFT_HAND, RIGHT_HAND} from '../parts/positions';
+import {RhythmCard} from '../parts/RhythmCard';
+import {Scene} from '../parts/Scene';
+import {Sprite} from '../parts/Sprite';
+import {StaffCard} from '../parts/StaffCard';
+
+export const STAGE_4_PICTURES = {
+  theoryTwoThumbs: (
+    <Scene guide="re" pose="cheer">
+      <Keys
+        edges={[160, 56, 550, 152]}
+        range="E3 A4"
+        lit="B3 C4"
+        left={LEFT_HAND.middleC}
+        right={RIGHT_HAND.c}
+      />
+    </Scene>
+  ),
+  theoryGrandStaff: (
+    <Scene guide="re">
+      <Sprite name="theory/tree" at={{x: 350, y: 120}} width={410} />
+      <StaffCard
+        edges={[216, 26, 484, 210]}
+        right="G4:1 C4:1 r:1"
+        left="r:1 r:1 F3:1"
+        beats={3}
+        showsNames={false}>
+        {note => (
+          <>
+            <Highlight
+              from={note(1, -16, -12)}
+              to={note(1, 16, 12)}
+              color="do"
+            />
+            <Sprite name="characters/do-head" at={note(1, -34, 8)} width={34} />
+          </>
+        )}
+      </StaffCard>
+      <OpenHand hand="right" at={{x: 518, y: 66}} size={64} />
+      <OpenHand hand="left" at={{x: 518, y: 170}} size={64} />
+    </Scene>
+  ),
+  theoryQuarterRest: (
+    <Scene guide="re" guidePicture="theory/foxQuiet">
+      <RhythmCard
+        edges={WIDE_CARD}
+        rhythm="1 1 r1 1"
+        counts="1234"
+        sprites={[
+          [0.5, 'theory/paw', 42],
+          [1.5, 'theory/paw', 42],
+          [2.5, 'theory/quietFace', 66],
+          [3.5, 'theory/paw', 42],
+        ]}>
+        {beat => (
+          <Highlight from={beat(2.05, -122)} to={beat(2.95, 29)} color="la" />
+        )}
+      </RhythmCard>
+    </Scene>
+  ),
+  theoryLowA: (
+    <Scene guide="re" guidePicture="characters/la-wave">
+      <StaffCard edges={SIDE_CARD} left="A3:2" beats={2} markedNoteIndex={0} />
+      <Keys edges={SIDE_KEYS} range="E3 D4" lit="A3" left={LEFT_HAND.middleC} />
+    </Scene>
+  ),
+  theoryHalfRest: (
+    <Scene guide="re" guidePicture="theory/foxQuiet">
+      <RhythmCard
+        edges={WIDE_CARD}
+        rhythm="2 r2"
+        counts="1212"
+        sprites={[
+          [1, 'theory/longPaw', 122],
+          [2.5, 'theory/quietFace', 66],
+          [3.5, 'theory/quietFace', 66],
+        ]}>
+        {beat => (
+          <Highlight from={beat(2.05, -122)} to={beat(3.95, 29)} color="la" />
+        )}
+      </RhythmCard>
+    </Scene>
+  ),
+};
