@@ -6,6 +6,7 @@ import {
   TEXT_VARIANTS,
   type TextVariant,
 } from '../config/theme';
+import {useLayout} from './layout/LayoutContext';
 
 /**
  * The largest system text scale that applies. Children's screens are pictures of a fixed
@@ -15,7 +16,7 @@ export const MaxFontScaleContext = createContext(1);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
-  /** Overrides the variant's font size. */
+  /** Replaces the variant's font size, and is not multiplied by the layout's scale. */
   size?: number;
   color?: string;
   align?: TextStyle['textAlign'];
@@ -30,8 +31,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const maxFontScale = useContext(MaxFontScaleContext);
+  const {scale} = useLayout();
   const {fontFamily} = TEXT_VARIANTS[variant];
-  const fontSize = size ?? TEXT_VARIANTS[variant].fontSize;
+  const fontSize = size ?? TEXT_VARIANTS[variant].fontSize * scale;
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
   return (
     <Text

@@ -40,6 +40,8 @@ export const COLORS = {
   muted: '#718096',
   piano: '#35284A',
   success: '#1F9244',
+  tealShade: '#07524F',
+  redShade: '#8E1A24',
   amber: '#FFB74D',
   star: '#FFCB2E',
   starOutline: '#C77700',

@@ -1,22 +1,36 @@
 const {readFileSync} = require('node:fs');
 const path = require('node:path');
+const {parseArgs} = require('node:util');
 
-const PAGE_FILES = {
-  '/preview': 'panel.html',
-  '/preview/frame': 'frame.html',
+const DEFAULT_PORT = '8081';
+
+const FILES_BY_PATH = {
+  '/preview': ['panel.html', 'text/html'],
+  '/preview/panel.js': ['panel.js', 'text/javascript'],
+  '/preview/devices.json': ['devices.json', 'application/json'],
+  '/preview/frame': ['frame.html', 'text/html'],
+  '/preview/frame.js': ['frame.js', 'text/javascript'],
 };
 
-/** Adds the browser preview's pages to Metro's middleware, and prints the preview's address. */
-function servePreviewPages(metroMiddleware, metroServer) {
-  const {port} = metroServer._config.server;
-  console.log(`\nSolfari preview: http://127.0.0.1:${port}/preview\n`);
+function printPreviewAddress() {
+  const {values} = parseArgs({
+    strict: false,
+    options: {port: {type: 'string', default: DEFAULT_PORT}},
+  });
+  console.log(`\nSolfari preview: http://127.0.0.1:${values.port}/preview\n`);
+}
+
+/** Adds the browser preview's pages to Metro's middleware. */
+function servePreviewPages(metroMiddleware) {
+  printPreviewAddress();
   return (request, response, next) => {
-    const pageFile = PAGE_FILES[request.url.split('?')[0]];
-    if (!pageFile) {
+    const file = FILES_BY_PATH[request.url.split('?')[0]];
+    if (!file) {
       return metroMiddleware(request, response, next);
     }
-    response.setHeader('Content-Type', 'text/html; charset=utf-8');
-    return response.end(readFileSync(path.join(__dirname, pageFile)));
+    const [fileName, contentType] = file;
+    response.setHeader('Content-Type', `${contentType}; charset=utf-8`);
+    return response.end(readFileSync(path.join(__dirname, fileName)));
   };
 }
 

@@ -1,0 +1,22 @@
+export const map = {
+  switchChild: '{{name}}, change player',
+  goal: 'Today: {{minutes}} of {{goalMinutes}} minutes',
+  minutes: 'minutes',
+  songs: 'Songs',
+  games: 'Games',
+  stickers: 'Stickers',
+  parents: 'Parents',
+  playLand: 'Play {{title}}',
+  land: {
+    current: '{{title}}',
+    complete: '{{title}}, complete',
+    locked: '{{title}}, locked',
+    paidLocked: '{{title}}, ask a grown-up',
+  },
+  landStars: '{{starCount}} of {{maxStarCount}} stars',
+  stageTheory: 'Stage {{number}} pictures: {{title}}',
+  lesson: 'Lesson {{id}}: {{title}}',
+  locked: 'locked',
+  hasSticker: 'with a sticker',
+  badges: {rhythm: 'rhythm badge', reading: 'reading badge'},
+};

@@ -1,0 +1,3 @@
+import type {inputDevice as english} from '../en/inputDevice';
+
+export const inputDevice: typeof english = {};

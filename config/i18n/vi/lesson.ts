@@ -1,0 +1,3 @@
+import type {lesson as english} from '../en/lesson';
+
+export const lesson: typeof english = {};

@@ -1,0 +1,3 @@
+import type {parentsHome as english} from '../en/parentsHome';
+
+export const parentsHome: typeof english = {};

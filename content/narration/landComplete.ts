@@ -1,0 +1,3 @@
+import type {NarrationLines} from './narrationLine';
+
+export const LAND_COMPLETE_LINES = {} as const satisfies NarrationLines;

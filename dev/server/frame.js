@@ -1,0 +1,36 @@
+const query = new URLSearchParams(location.search);
+const isProduction = query.has('production');
+const entry = query.get('entry') ?? 'preview';
+const bundleUrl = `${location.origin}/dev/${entry}.bundle?platform=web&dev=${!isProduction}&minify=false&lazy=false`;
+
+/** The browser has no Fast Refresh, so an edit reloads the frame. */
+function reloadOnEdit() {
+  const socket = new WebSocket(`ws://${location.host}/hot`);
+  socket.onopen = () =>
+    socket.send(
+      JSON.stringify({type: 'register-entrypoints', entryPoints: [bundleUrl]}),
+    );
+  socket.onmessage = ({data}) => {
+    const {type, body} = JSON.parse(data);
+    if (type === 'update' && !body.isInitialUpdate) {
+      location.reload();
+    }
+  };
+}
+
+async function showBuildError() {
+  const {message} = await (await fetch(bundleUrl)).json();
+  document.getElementById('loading').textContent = message;
+  console.error(message);
+}
+
+// A phone has its fonts before the first render.
+await Promise.all([...document.fonts].map(font => font.load()));
+
+const script = document.createElement('script');
+script.src = bundleUrl;
+script.onerror = showBuildError;
+if (query.has('liveReload')) {
+  script.onload = reloadOnEdit;
+}
+document.body.append(script);

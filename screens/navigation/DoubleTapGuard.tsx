@@ -1,0 +1,51 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+export const DOUBLE_TAP_WINDOW_MS = 350;
+
+interface DoubleTapGuardProps {
+  /** Covers the screen, for a sheet. */
+  isOverlay?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * Ignores touches just after its content appears or regains focus. The second tap of a double
+ * tap would otherwise land on whatever replaced the button: another button, or a wrong key.
+ */
+export function DoubleTapGuard({
+  isOverlay = false,
+  children,
+}: DoubleTapGuardProps) {
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(
+        () => setAcceptsTouches(true),
+        DOUBLE_TAP_WINDOW_MS,
+      );
+      return () => {
+        clearTimeout(timer);
+        setAcceptsTouches(false);
+      };
+    }, []),
+  );
+
+  return (
+    <View
+      style={[
+        isOverlay ? styles.overlay : styles.content,
+        !acceptsTouches && styles.blocked,
+      ]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, overflow: 'hidden'},
+  overlay: {...StyleSheet.absoluteFill, zIndex: 2},
+  blocked: {pointerEvents: 'box-only'},
+});

@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Character} from '../../../components/art/Character';
+import {Button} from '../../../components/buttons/Button';
+import {IconWell} from '../../../components/IconWell';
+import {useLayout} from '../../../components/layout/LayoutContext';
+import {COLORS, PALETTES, SPACING} from '../../../config/theme';
+import {CHARACTER_KEYS, type CharacterKey} from '../../../domain/characters';
+import type {Profile} from '../../../domain/profile';
+
+interface AvatarPickerProps {
+  selected: CharacterKey;
+  siblings: readonly Profile[];
+  onSelect(characterKey: CharacterKey): void;
+}
+
+export function AvatarPicker({
+  selected,
+  siblings,
+  onSelect,
+}: AvatarPickerProps) {
+  const {t} = useTranslation();
+  const {contentWidth} = useLayout();
+  const pictureSize = contentWidth / CHARACTER_KEYS.length - SPACING.md;
+  const sameAvatarSibling = siblings.find(
+    sibling => sibling.avatarCharacter === selected,
+  );
+  return (
+    <View style={styles.picker}>
+      <AppText>{t('profiles.avatar')}</AppText>
+      <View role="radiogroup" style={styles.options}>
+        {CHARACTER_KEYS.map(characterKey => {
+          const isSelected = characterKey === selected;
+          const palette = PALETTES[characterKey];
+          return (
+            <Button
+              key={characterKey}
+              role="radio"
+              isChecked={isSelected}
+              label={t(`common.characters.${characterKey}`)}
+              onPress={() => onSelect(characterKey)}
+              hasBorder
+              faceColor={isSelected ? palette.light : COLORS.white}
+              edgeColor={isSelected ? palette.strong : COLORS.border}
+              style={styles.option}>
+              <Character
+                characterKey={characterKey}
+                pose={isSelected ? 'wave' : 'idle'}
+                size={pictureSize}
+              />
+              {isSelected && (
+                <IconWell
+                  icon="check"
+                  size={24}
+                  color={COLORS.white}
+                  backgroundColor={palette.dark}
+                  style={styles.check}
+                />
+              )}
+            </Button>
+          );
+        })}
+      </View>
+      <AppText variant="caption" color={COLORS.textSecondary}>
+        {sameAvatarSibling
+          ? t('profiles.avatarTaken', {name: sameAvatarSibling.name})
+          : t('profiles.avatarHint')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {gap: SPACING.xs},
+  options: {flexDirection: 'row', gap: SPACING.sm},
+  option: {flex: 1},
+  check: {position: 'absolute', top: -6, right: -6},
+});

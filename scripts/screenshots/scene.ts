@@ -1,0 +1,19 @@
+import path from 'node:path';
+import {test} from '../../test/e2e/fixtures';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
+/** Lets pictures decode and the staff finish its slide. */
+const SETTLE_MS = 400;
+
+/** A walk through the app that saves `capture(name)` as build/screenshots/DEVICE-LANGUAGE/NAME.png. */
+export const scene = test.extend<{capture(name: string): Promise<void>}>({
+  capture: async ({page}, provide, {project}) => {
+    await provide(async name => {
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
+        animations: 'disabled',
+      });
+    });
+  },
+});
