@@ -1,1 +1,6 @@
-export const inputDevice = {};
+export const inputDevice = {
+  title: 'Input device',
+  welcome:
+    'Welcome! How will your child play? You can change this at any time.',
+  later: 'Later',
+};
