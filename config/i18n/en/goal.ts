@@ -1,1 +1,4 @@
-export const goal = {};
+export const goal = {
+  title: 'Goal reached!',
+  minutes: '{{minutes}} minutes today',
+};

@@ -1,0 +1,130 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Character} from '../../components/art/Character';
+import {Icon} from '../../components/art/Icon';
+import {Picture} from '../../components/art/Picture';
+import {Scenery} from '../../components/art/Scenery';
+import {PrimaryButton} from '../../components/buttons/PrimaryButton';
+import {RoundButton} from '../../components/buttons/RoundButton';
+import {Card} from '../../components/Card';
+import {useLayout} from '../../components/layout/LayoutContext';
+import {Confetti} from '../../components/motion/Confetti';
+import {Entrance, Loop} from '../../components/motion/Motion';
+import {Pill} from '../../components/Pill';
+import {PALETTES, PINK, SPACING, TEAL} from '../../config/theme';
+import {CHARACTER_KEYS, type CharacterKey} from '../../domain/characters';
+import {getWholeMinutes} from '../../domain/practice/practiceWeek';
+import {useAppStore} from '../../store/AppStoreContext';
+import {useSoundEffects} from '../hooks/useSoundEffects';
+import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {useBackInterceptor} from '../navigation/useBackInterceptor';
+import {Sunburst} from './Sunburst';
+
+const STAGGER_MS = 110;
+/** The pictures have transparent margins, so neighbours overlap. */
+const OVERLAP_RATIO = 0.16;
+const PORTRAIT_ROWS = [CHARACTER_KEYS.slice(0, 3), CHARACTER_KEYS.slice(3)];
+
+function CheeringRow({
+  characterKeys,
+  size,
+}: {
+  characterKeys: readonly CharacterKey[];
+  size: number;
+}) {
+  return (
+    <View style={styles.row}>
+      {characterKeys.map((characterKey, index) => (
+        <Entrance
+          key={characterKey}
+          preset="rise"
+          delayMs={index * STAGGER_MS}
+          style={{marginHorizontal: -size * OVERLAP_RATIO}}>
+          <Loop preset="hop" delayMs={index * STAGGER_MS}>
+            <Character
+              characterKey={characterKey}
+              pose="cheer"
+              hasOutline
+              size={size}
+            />
+          </Loop>
+        </Entrance>
+      ))}
+    </View>
+  );
+}
+
+export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
+  const {t} = useTranslation();
+  const {insets, contentWidth, isPortrait, scale} = useLayout();
+  const activeSeconds = useAppStore(state => state.today.activeSeconds);
+  const playEffect = useSoundEffects();
+  const speakPrompt = useSpokenPrompt(['goalReached']);
+  useBackInterceptor(true, onDismiss);
+  useEffect(() => playEffect('celebration'), [playEffect]);
+  const rows = isPortrait ? PORTRAIT_ROWS : [CHARACTER_KEYS];
+  const characterSize = contentWidth * (isPortrait ? 0.33 : 0.2);
+
+  return (
+    <>
+      <Scenery characterKey="do" />
+      <Sunburst />
+      <Confetti />
+      <View
+        style={[
+          styles.content,
+          {paddingTop: insets.top, paddingBottom: insets.bottom},
+        ]}>
+        <Entrance preset="popIn">
+          <Card
+            edgeColor={PINK.base}
+            style={[styles.row, styles.card, {gap: SPACING.lg * scale}]}>
+            <Picture name="props/trophy" height={92 * scale} />
+            <View style={styles.message}>
+              <AppText role="heading" variant="display" color={PINK.dark}>
+                {t('goal.title')}
+              </AppText>
+              <Pill color={PALETTES.fa.light}>
+                <Icon name="goal" size={20 * scale} color={PALETTES.fa.dark} />
+                <AppText variant="button" color={PALETTES.fa.dark}>
+                  {t('goal.minutes', {minutes: getWholeMinutes(activeSeconds)})}
+                </AppText>
+              </Pill>
+            </View>
+          </Card>
+        </Entrance>
+        <View style={styles.message}>
+          {rows.map((characterKeys, index) => (
+            <CheeringRow
+              key={index}
+              characterKeys={characterKeys}
+              size={characterSize}
+            />
+          ))}
+        </View>
+        <View style={[styles.row, {gap: SPACING.xl * scale}]}>
+          <RoundButton
+            icon="speaker"
+            iconColor={TEAL.strong}
+            label={t('common.hearAgain')}
+            onPress={speakPrompt}
+          />
+          <PrimaryButton
+            icon="next"
+            label={t('common.continue')}
+            onPress={onDismiss}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, alignItems: 'center', justifyContent: 'space-evenly'},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  card: {paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm},
+  message: {alignItems: 'center'},
+});
