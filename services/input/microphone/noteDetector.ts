@@ -1,13 +1,19 @@
-import {convertHzToPitch} from './detector/frequency';
-import {fitHarmonicSeries} from './detector/harmonicSeries';
-import {computeOnsetSpectrum} from './detector/onsetSpectrum';
-import {createOnsetTracker} from './detector/onsetTracker';
 import {
-  computePitchSalience,
-  findPitchNear,
-  getSalience,
-  listSalientPitches,
-} from './detector/pitchSalience';
+  fitExpectedCandidate,
+  listUnexpectedCandidates,
+  type Candidate,
+} from './detector/candidates';
+import {CENTS_PER_SEMITONE} from './detector/frequency';
+import {
+  findSingleNoteHz,
+  FIRST_UNEXPECTED_STAGE_INDEX,
+  isNoteStruck,
+} from './detector/noteDecision';
+import {analyzeOnset, type OnsetAnalysis} from './detector/onsetAnalysis';
+import {createOnsetTracker, type OnsetSnapshot} from './detector/onsetTracker';
+import {createReportHistory} from './detector/reportHistory';
+import {createTuningTracker} from './detector/tuningTracker';
+import {estimateVelocity} from './detector/velocity';
 
 export interface DetectedNote {
   readonly midi: number;
@@ -33,60 +39,95 @@ export interface NoteDetector {
   processSamples(samples: Float32Array): void;
 }
 
-const DECISION_STAGE_INDEX = 1;
-const MIN_ONSET_STRENGTH = 8;
-const MIN_SALIENCE = 1.2;
-const MIN_RELATIVE_SALIENCE = 0.6;
-const MIN_STRIKE_INTERVAL_MS = 130;
-const VELOCITY = 80;
-
+/** Returns a streaming detector of piano notes. docs/microphone.md explains how it works. */
 export function createNoteDetector({
   sampleRate,
   onNoteOn,
   tuningOffsetCents = 0,
   onPitch,
 }: NoteDetectorOptions): NoteDetector {
-  const offset = tuningOffsetCents / 100;
-  let expectedNotes: readonly number[] = [];
-  let consumedMs = 0;
-  let lastStrikeMs = -Infinity;
+  const history = createReportHistory();
+  const tuning = createTuningTracker(tuningOffsetCents / CENTS_PER_SEMITONE);
+  let consumedSampleCount = 0;
+  let lastPitchTimeMs = -Infinity;
 
-  const trackOnsets = createOnsetTracker(sampleRate, snapshot => {
-    const {onset, stageIndex} = snapshot;
+  function reportNote(analysis: OnsetAnalysis, {midi, pitch}: Candidate): void {
+    tuning.addNote(midi, pitch);
+    history.addReport(analysis, midi);
+    onNoteOn({
+      midi,
+      velocity: estimateVelocity(analysis),
+      latencyMs:
+        (1000 * consumedSampleCount) / sampleRate - analysis.onset.timeMs,
+    });
+  }
+
+  function reportExpectedNotes(analysis: OnsetAnalysis): void {
+    const expectedNotes = history.listExpectedNotes(analysis);
+    for (const midi of expectedNotes) {
+      if (!history.canReport(analysis, midi)) {
+        continue;
+      }
+      const offset = tuning.getOffset();
+      const candidate = fitExpectedCandidate(analysis, midi, offset);
+      if (isNoteStruck(analysis, candidate, expectedNotes)) {
+        reportNote(analysis, candidate);
+      }
+    }
+  }
+
+  function reportUnexpectedNotes(analysis: OnsetAnalysis): void {
+    const expectedNotes = history.listExpectedNotes(analysis);
+    const offset = tuning.getOffset();
+    for (const candidate of listUnexpectedCandidates(
+      analysis,
+      expectedNotes,
+      offset,
+    )) {
+      if (
+        history.canReport(analysis, candidate.midi) &&
+        isNoteStruck(analysis, candidate, expectedNotes)
+      ) {
+        reportNote(analysis, candidate);
+      }
+    }
+  }
+
+  function reportPitch(analysis: OnsetAnalysis): void {
+    const frequencyHz = findSingleNoteHz(analysis);
+    if (frequencyHz !== undefined) {
+      lastPitchTimeMs = analysis.endTimeMs;
+      onPitch?.(frequencyHz);
+    }
+  }
+
+  function processSnapshot(snapshot: OnsetSnapshot): void {
+    const {stageIndex, onset} = snapshot;
+    const isPitchDue =
+      onPitch !== undefined &&
+      stageIndex === FIRST_UNEXPECTED_STAGE_INDEX &&
+      onset.timeMs >= lastPitchTimeMs;
+    if (!isPitchDue && !history.isOpen(snapshot)) {
+      return;
+    }
+    const analysis = analyzeOnset(snapshot);
+    if (isPitchDue) {
+      reportPitch(analysis);
+    }
+    reportExpectedNotes(analysis);
     if (
-      stageIndex !== DECISION_STAGE_INDEX ||
-      onset.strength < MIN_ONSET_STRENGTH ||
-      onset.timeMs - lastStrikeMs < MIN_STRIKE_INTERVAL_MS
+      stageIndex >= FIRST_UNEXPECTED_STAGE_INDEX &&
+      history.isOpen(analysis)
     ) {
-      return;
+      reportUnexpectedNotes(analysis);
     }
-    const {peaks} = computeOnsetSpectrum(snapshot);
-    const salience = computePitchSalience(peaks);
-    const [pitch] = listSalientPitches(salience, 1);
-    if (pitch === undefined || getSalience(salience, pitch) < MIN_SALIENCE) {
-      return;
-    }
-    lastStrikeMs = onset.timeMs;
-    const {fundamentalHz} = fitHarmonicSeries(peaks, pitch);
-    onPitch?.(fundamentalHz);
-    const heardNotes = expectedNotes.filter(
-      midi =>
-        getSalience(salience, findPitchNear(salience, midi + offset, 0.5)) >
-        MIN_RELATIVE_SALIENCE * getSalience(salience, pitch),
-    );
-    if (heardNotes.length === 0) {
-      heardNotes.push(Math.round(convertHzToPitch(fundamentalHz) - offset));
-    }
-    const latencyMs = consumedMs - onset.timeMs;
-    heardNotes.forEach(midi => onNoteOn({midi, velocity: VELOCITY, latencyMs}));
-  });
+  }
 
+  const trackOnsets = createOnsetTracker(sampleRate, processSnapshot);
   return {
-    setExpectedNotes(midiNotes) {
-      expectedNotes = [...midiNotes];
-    },
+    setExpectedNotes: history.setExpectedNotes,
     processSamples(samples) {
-      consumedMs += (1000 * samples.length) / sampleRate;
+      consumedSampleCount += samples.length;
       trackOnsets(samples);
     },
   };

@@ -12,7 +12,6 @@ const DYNAMIC_RANGE = 0.003;
 const FLUX_AVERAGE_WEIGHT = 0.1;
 const MIN_FLUX = 1;
 const MIN_FLUX_TO_AVERAGE = 1.5;
-const MIN_ONSET_DISTANCE_FRAMES = 4;
 
 /**
  * Returns a function that takes each frame in turn, and returns the strength of
@@ -29,17 +28,16 @@ export function createOnsetDetector(
   let previousMagnitudes: Float32Array = new Float32Array(binCount);
   let envelopePeak = 0;
   let frameCount = 0;
-  let framesSinceOnset = 0;
   let previousFlux = 0;
   let wasFluxRising = false;
   let averageFlux = 0;
 
   /** Sums each bin's logarithmic rise above its envelope of two frames ago. */
-  function measureFlux(magnitudes: Float32Array): number {
+  function measureFlux({magnitudes, maxMagnitude}: Spectrum): number {
     const isWarmingUp = frameCount <= WARM_UP_FRAME_COUNT;
     const minFloor = DYNAMIC_RANGE * envelopePeak;
     let flux = 0;
-    envelopePeak *= ENVELOPE_DECAY;
+    envelopePeak = Math.max(envelopePeak * ENVELOPE_DECAY, maxMagnitude);
     for (let bin = 0; bin < binCount; bin++) {
       const magnitude = magnitudes[bin] ?? 0;
       const reference = envelope[bin] ?? 0;
@@ -55,9 +53,6 @@ export function createOnsetDetector(
         const rise = Math.log((magnitude + floor) / (reference + floor));
         flux += rise * Math.min(1, rise);
       }
-      if (magnitude > envelopePeak) {
-        envelopePeak = magnitude;
-      }
       envelope[bin] = Math.max(
         reference * ENVELOPE_DECAY,
         previousMagnitudes[bin] ?? 0,
@@ -69,17 +64,12 @@ export function createOnsetDetector(
 
   return frame => {
     frameCount += 1;
-    framesSinceOnset += 1;
-    const flux = measureFlux(frame.magnitudes);
+    const flux = measureFlux(frame);
     const isOnset =
       wasFluxRising &&
       flux <= previousFlux &&
-      previousFlux > Math.max(MIN_FLUX, MIN_FLUX_TO_AVERAGE * averageFlux) &&
-      framesSinceOnset >= MIN_ONSET_DISTANCE_FRAMES;
+      previousFlux > Math.max(MIN_FLUX, MIN_FLUX_TO_AVERAGE * averageFlux);
     const strength = isOnset ? previousFlux : 0;
-    if (isOnset) {
-      framesSinceOnset = 0;
-    }
     averageFlux += FLUX_AVERAGE_WEIGHT * (previousFlux - averageFlux);
     wasFluxRising = flux > previousFlux;
     previousFlux = flux;

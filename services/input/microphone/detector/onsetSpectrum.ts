@@ -1,4 +1,4 @@
-import {HOP_SIZE, MIN_FREQUENCY_HZ, MIN_MAGNITUDE} from './analysisFormat';
+import {HOP_SIZE, MIN_MAGNITUDE} from './analysisFormat';
 import {PRE_ONSET_HOP_COUNT, type OnsetSnapshot} from './onsetTracker';
 import {createSpectrumAnalyzer, getMagnitude, type Spectrum} from './spectrum';
 
@@ -26,7 +26,6 @@ export interface SpectralPeak {
 export interface OnsetSpectrum {
   readonly before: Spectrum;
   readonly after: Spectrum;
-  readonly maxMagnitude: number;
   readonly bandFloors: readonly number[];
   /** The peaks that the onset added, strongest first. */
   readonly peaks: readonly SpectralPeak[];
@@ -74,16 +73,12 @@ export function computeOnsetSpectrum({samples}: OnsetSnapshot): OnsetSpectrum {
   const bandFloors = measureBandFloors(after);
 
   const addedPeaks = [];
-  let maxMagnitude = MIN_MAGNITUDE;
-  const firstBin = Math.floor(MIN_FREQUENCY_HZ / binWidthHz);
-  for (let bin = firstBin; bin < binCount; bin++) {
+  for (let bin = 1; bin < binCount; bin++) {
     if (!isPeak(after, bin)) {
       continue;
     }
-    const magnitude = getMagnitude(after, bin);
-    maxMagnitude = Math.max(maxMagnitude, magnitude);
     const addedMagnitude =
-      magnitude -
+      getMagnitude(after, bin) -
       Math.max(
         PRE_ONSET_WEIGHT * getMagnitude(before, bin),
         MIN_PEAK_TO_FLOOR * getNoiseFloor(bandFloors, bin),
@@ -98,7 +93,7 @@ export function computeOnsetSpectrum({samples}: OnsetSnapshot): OnsetSpectrum {
     .slice(0, MAX_PEAK_COUNT)
     .map(({bin, addedMagnitude}) => ({
       frequencyHz: interpolatePeakHz(after, bin),
-      weight: Math.sqrt(addedMagnitude / maxMagnitude),
+      weight: Math.sqrt(addedMagnitude / after.maxMagnitude),
     }));
-  return {before, after, maxMagnitude, bandFloors, peaks};
+  return {before, after, bandFloors, peaks};
 }

@@ -17,6 +17,12 @@ export const PRE_ONSET_HOP_COUNT = 10;
 const HISTORY_HOP_COUNT = PRE_ONSET_HOP_COUNT + Math.max(...STAGE_HOP_COUNTS);
 /** Hops from an onset to the frame in which the onset detector reports it. */
 const DETECTION_DELAY_HOPS = 3;
+const MIN_ONSET_DISTANCE_HOPS = 4;
+/** A much stronger onset replaces one this close before it, such as the noise of a finger on the key. */
+const REPLACEMENT_DISTANCE_HOPS = 6;
+const REPLACEMENT_STRENGTH_RATIO = 5;
+/** Per hop: about 1.4 dB a second. */
+const RECENT_PEAK_DECAY = 0.998;
 
 export interface Onset {
   /** From the first sample of the stream. */
@@ -35,6 +41,8 @@ export interface OnsetSnapshot {
   readonly samples: Float32Array;
   /** One a hop. Frame `PRE_ONSET_HOP_COUNT - 1` ends at the onset. */
   readonly frames: readonly Spectrum[];
+  /** The largest magnitude of the last several seconds. */
+  readonly recentPeak: number;
 }
 
 /** Returns a function that consumes audio and calls `onSnapshot` at each stage of each onset. */
@@ -50,16 +58,29 @@ export function createOnsetTracker(
     computeSpectrum(history.subarray(-FRAME_SIZE)),
   );
   const onsetsByHopIndex = new Map<number, Onset>();
-  let lastOnsetTimeMs = -Infinity;
+  let lastOnsetHopIndex = -Infinity;
+  let recentPeak = 0;
   let hopIndex = 0;
   let missingSampleCount = HOP_SIZE;
 
   function recordOnset(strength: number): void {
     const onsetHopIndex = hopIndex - DETECTION_DELAY_HOPS;
+    const distanceHops = onsetHopIndex - lastOnsetHopIndex;
+    let intervalMs = distanceHops * HOP_DURATION_MS;
+    const lastOnset = onsetsByHopIndex.get(lastOnsetHopIndex);
+    if (
+      lastOnset &&
+      distanceHops <= REPLACEMENT_DISTANCE_HOPS &&
+      strength > REPLACEMENT_STRENGTH_RATIO * lastOnset.strength
+    ) {
+      onsetsByHopIndex.delete(lastOnsetHopIndex);
+      intervalMs += lastOnset.intervalMs;
+    } else if (distanceHops < MIN_ONSET_DISTANCE_HOPS) {
+      return;
+    }
     const timeMs = onsetHopIndex * HOP_DURATION_MS;
-    const intervalMs = timeMs - lastOnsetTimeMs;
     onsetsByHopIndex.set(onsetHopIndex, {timeMs, strength, intervalMs});
-    lastOnsetTimeMs = timeMs;
+    lastOnsetHopIndex = onsetHopIndex;
   }
 
   function emitSnapshot(stageIndex: number): void {
@@ -75,6 +96,7 @@ export function createOnsetTracker(
       endTimeMs: hopIndex * HOP_DURATION_MS,
       samples: history.slice(-hopCount * HOP_SIZE),
       frames: frames.slice(-hopCount),
+      recentPeak,
     });
   }
 
@@ -83,6 +105,7 @@ export function createOnsetTracker(
     const frame = computeSpectrum(history.subarray(-FRAME_SIZE));
     frames.shift();
     frames.push(frame);
+    recentPeak = Math.max(recentPeak * RECENT_PEAK_DECAY, frame.maxMagnitude);
     const strength = detectOnset(frame);
     if (strength > 0) {
       recordOnset(strength);

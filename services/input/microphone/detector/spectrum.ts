@@ -2,14 +2,16 @@ import FFT from 'fft.js';
 import {
   ANALYSIS_RATE_HZ,
   MAX_FREQUENCY_HZ,
+  MIN_FREQUENCY_HZ,
   MIN_MAGNITUDE,
 } from './analysisFormat';
 
 export interface Spectrum {
   /** Real and imaginary parts, interleaved. */
   readonly complex: Float32Array;
-  /** Up to `MAX_FREQUENCY_HZ`. A sinusoid of amplitude 1 has a peak of 1. */
+  /** From `MIN_FREQUENCY_HZ` to `MAX_FREQUENCY_HZ`. A sinusoid of amplitude 1 has a peak of 1. */
   readonly magnitudes: Float32Array;
+  readonly maxMagnitude: number;
 }
 
 export interface SpectrumAnalyzer {
@@ -31,6 +33,7 @@ export function createSpectrumAnalyzer(fftSize: number): SpectrumAnalyzer {
   const fft = new FFT(fftSize);
   const binWidthHz = ANALYSIS_RATE_HZ / fftSize;
   const binCount = Math.floor(MAX_FREQUENCY_HZ / binWidthHz);
+  const firstBin = Math.floor(MIN_FREQUENCY_HZ / binWidthHz);
   const windowsByLength = new Map<number, Float32Array>();
   const input = new Float32Array(fftSize);
   const output = new Float32Array(2 * fftSize);
@@ -46,13 +49,19 @@ export function createSpectrumAnalyzer(fftSize: number): SpectrumAnalyzer {
     fft.realTransform(output, input);
 
     const magnitudes = new Float32Array(binCount);
-    for (let bin = 0; bin < binCount; bin++) {
+    magnitudes.fill(MIN_MAGNITUDE, 0, firstBin);
+    let maxMagnitude = MIN_MAGNITUDE;
+    for (let bin = firstBin; bin < binCount; bin++) {
       const real = output[2 * bin] ?? 0;
       const imaginary = output[2 * bin + 1] ?? 0;
-      magnitudes[bin] =
+      const magnitude =
         Math.sqrt(real * real + imaginary * imaginary) + MIN_MAGNITUDE;
+      magnitudes[bin] = magnitude;
+      if (magnitude > maxMagnitude) {
+        maxMagnitude = magnitude;
+      }
     }
-    return {complex: output.slice(0, 2 * binCount), magnitudes};
+    return {complex: output.slice(0, 2 * binCount), magnitudes, maxMagnitude};
   }
 
   return {binWidthHz, binCount, computeSpectrum};

@@ -1,0 +1,47 @@
+import {convertHzToPitch} from './frequency';
+import {fitHarmonicSeries, type SeriesFit} from './harmonicSeries';
+import type {OnsetAnalysis} from './onsetAnalysis';
+import {findPitchNear} from './pitchSalience';
+
+/** In semitones: every pitch belongs to one key. */
+const KEY_RADIUS = 0.5;
+
+/** A key that the onset may have come from. */
+export interface Candidate extends SeriesFit {
+  readonly midi: number;
+  /** The measured fundamental, as a fractional MIDI number. */
+  readonly pitch: number;
+}
+
+/** `tuningOffset` is the piano's distance from A4 = 440 Hz, in semitones. */
+export function fitCandidate(
+  {peaks}: OnsetAnalysis,
+  approximatePitch: number,
+  tuningOffset: number,
+): Candidate {
+  const fit = fitHarmonicSeries(peaks, approximatePitch);
+  const pitch = convertHzToPitch(fit.fundamentalHz);
+  return {...fit, pitch, midi: Math.round(pitch - tuningOffset)};
+}
+
+export function fitExpectedCandidate(
+  analysis: OnsetAnalysis,
+  midi: number,
+  tuningOffset: number,
+): Candidate {
+  const keyPitch = midi + tuningOffset;
+  const pitch = findPitchNear(analysis.salience, keyPitch, KEY_RADIUS);
+  return {...fitCandidate(analysis, pitch, tuningOffset), midi};
+}
+
+/** Returns the other keys that the spectrum suggests, most salient first. */
+export function listUnexpectedCandidates(
+  analysis: OnsetAnalysis,
+  expectedNotes: readonly number[],
+  tuningOffset: number,
+): Candidate[] {
+  return analysis.salientPitches
+    .filter(pitch => !expectedNotes.includes(Math.round(pitch - tuningOffset)))
+    .map(pitch => fitCandidate(analysis, pitch, tuningOffset))
+    .filter(({midi}) => !expectedNotes.includes(midi));
+}
