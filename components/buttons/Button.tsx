@@ -25,6 +25,8 @@ export interface ButtonBaseProps {
 }
 
 interface ButtonProps extends ButtonBaseProps {
+  /** Read by screen readers after `label`. */
+  hint?: string;
   faceColor?: string;
   edgeColor?: string;
   /** In design points, as is `edgeHeight`. */
@@ -43,6 +45,7 @@ interface ButtonProps extends ButtonBaseProps {
 /** A face on a thick bottom edge. The face sinks while pressed. Every other button is built on it. */
 export function Button({
   label,
+  hint,
   onPress,
   isDisabled = false,
   faceColor = COLORS.white,
@@ -64,6 +67,7 @@ export function Button({
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
