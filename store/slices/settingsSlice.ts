@@ -16,11 +16,16 @@ const DEFAULT_SETTINGS: FamilySettings = {
   playsMidiKeySounds: false,
 };
 
+export type ReminderFault = 'permissionDenied' | 'scheduleFailed';
+
 export interface SettingsSlice {
   readonly settings: FamilySettings;
   readonly reminderSettings: ReminderSettings;
+  /** Why the device's schedule differs from `reminderSettings`. Not persisted. */
+  readonly reminderFault: ReminderFault | null;
   updateSettings(changes: Partial<FamilySettings>): void;
   updateReminderSettings(changes: Partial<ReminderSettings>): void;
+  setReminderFault(reminderFault: ReminderFault | null): void;
 }
 
 export function createSettingsSlice({
@@ -32,6 +37,7 @@ export function createSettingsSlice({
     settings: records.read(SETTINGS_RECORD) ?? DEFAULT_SETTINGS,
     reminderSettings:
       records.read(REMINDERS_RECORD) ?? DEFAULT_REMINDER_SETTINGS,
+    reminderFault: null,
 
     updateSettings(changes) {
       const settings = {...get().settings, ...changes};
@@ -44,5 +50,7 @@ export function createSettingsSlice({
       records.write(REMINDERS_RECORD, reminderSettings);
       set({reminderSettings});
     },
+
+    setReminderFault: reminderFault => set({reminderFault}),
   };
 }

@@ -1,1 +1,87 @@
-export const report = {};
+export const report = {
+  weekdays: {
+    monday: 'Monday',
+    tuesday: 'Tuesday',
+    wednesday: 'Wednesday',
+    thursday: 'Thursday',
+    friday: 'Friday',
+    saturday: 'Saturday',
+    sunday: 'Sunday',
+  },
+  shortWeekdays: {
+    monday: 'Mon',
+    tuesday: 'Tue',
+    wednesday: 'Wed',
+    thursday: 'Thu',
+    friday: 'Fri',
+    saturday: 'Sat',
+    sunday: 'Sun',
+  },
+  previousWeek: 'Earlier week',
+  nextWeek: 'Later week',
+  range: {
+    sameMonth: '{{start, datetime(month: short)}} {{startDay}} – {{endDay}}',
+    twoMonths:
+      '{{start, datetime(month: short)}} {{startDay}} – {{end, datetime(month: short)}} {{endDay}}',
+    withYear: '{{range}}, {{year}}',
+  },
+  childTab: '{{name}}, {{minutes}}',
+  localOnly: 'Data stays on this device.',
+  chart: {
+    title: 'Minutes of practice each day',
+    goal: 'Goal: {{count}} min',
+    goalReached: 'Goal met',
+    day_one: '{{weekday}}: {{count}} minute',
+    day_other: '{{weekday}}: {{count}} minutes',
+    dayWithGoal: '{{day}}, goal met',
+  },
+  empty: {
+    firstWeek: {
+      title: 'The first week starts here',
+      body: 'Play the first lesson together, and the minutes appear here.',
+    },
+    currentWeek: {
+      title: 'No practice yet this week',
+      body: 'One short lesson today is a good start.',
+    },
+    pastWeek: {
+      title: 'No practice that week',
+      body: 'Breaks happen. Stars and stickers are all still there.',
+    },
+  },
+  stats: {
+    minutes: 'Practice time',
+    passedLessonCount: 'Lessons passed',
+    goalDayCount: 'Goal met',
+  },
+  values: {
+    minutes_one: '{{count}} min',
+    minutes_other: '{{count}} min',
+    passedLessonCount_one: '{{count}} lesson',
+    passedLessonCount_other: '{{count}} lessons',
+    goalDayCount_one: '{{count}} day',
+    goalDayCount_other: '{{count}} days',
+  },
+  goalDays: '{{count}}/7 days',
+  change: {
+    firstWeek: 'First week',
+    same: 'Same as last week',
+    difference: '{{amount}} vs last week',
+    up: '{{amount}} more than last week',
+    down: '{{amount}} less than last week',
+  },
+  learning: {
+    title: 'Learning now',
+    position: '{{land}} · Stage {{stageId}}',
+    progress: '{{count}} of {{total}} lessons passed',
+    courseComplete: 'The whole course is complete!',
+  },
+  missedNotes: {
+    title: 'Notes missed most',
+    count_one: '{{count}} time',
+    count_other: '{{count}} times',
+    none: 'No missed notes in this week.',
+    source: 'From digital piano and on-screen play, not the microphone.',
+  },
+  tipTitle: 'Try this together',
+};

@@ -1,3 +1,43 @@
 import type {parentsHome as english} from '../en/parentsHome';
+import {profiles} from './profiles';
 
-export const parentsHome: typeof english = {};
+export const parentsHome: typeof english = {
+  title: 'Góc phụ huynh',
+  links: {
+    Profiles: profiles.title,
+    WeeklyReport: 'Báo cáo tuần',
+    Reminders: 'Nhắc luyện tập',
+    DailyGoal: 'Mục tiêu mỗi ngày',
+    InputDevice: 'Kết nối đàn',
+    LearningPlan: 'Gói học',
+    LanguageHelp: 'Trợ giúp ngôn ngữ',
+    Privacy: 'Riêng tư và ghi công',
+  },
+  stats: {
+    minutes: 'Tuần này đã tập',
+    passedLessonCount: 'Tuần này đã đạt',
+    goalDayCount: 'Đạt mục tiêu',
+  },
+  goalCount_one: '{{count}} lần',
+  goalCount_other: '{{count}} lần',
+  childCount_one: '{{count}} bé',
+  childCount_other: '{{count}} bé',
+  noChildren: 'Hãy thêm bé trước',
+  report: 'Thời gian, bài học, gợi ý',
+  reminders: {
+    off: 'Đang tắt',
+    permissionDenied: 'Thông báo đang bị chặn',
+    scheduleFailed: 'Chưa đặt được lời nhắc',
+  },
+  goal: '{{minutes}} phút mỗi ngày',
+  inputs: {midi: 'Đàn piano điện', mic: 'Micrô', screen: 'Phím trên màn hình'},
+  plan: {
+    none: 'Vùng đất đầu miễn phí',
+    inactive: 'Không còn hiệu lực',
+    monthly: 'Đang dùng gói tháng',
+    yearly: 'Đang dùng gói năm',
+    lifetime: 'Đang dùng gói trọn đời',
+  },
+  language: 'Tiếng Việt · English',
+  privacy: 'Không có quảng cáo',
+};

@@ -1,0 +1,22 @@
+import {useWindowDimensions} from 'react-native';
+import {useLayout} from '../../components/layout/LayoutContext';
+import {SPACING} from '../../config/theme';
+
+/** In design points. */
+const MIN_WIDTH_FOR_COLUMNS = 560;
+const MIN_TALL_HEIGHT = 480;
+
+/** Describes the room inside `ParentScreen`, where large text takes as much of it as a narrow window. */
+export function useColumnLayout() {
+  const {contentWidth, contentHeight, scale} = useLayout();
+  const {fontScale} = useWindowDimensions();
+  const textScale = scale * Math.max(1, fontScale);
+  return {
+    scale,
+    /** Multiplier for sizes that hold text. */
+    textScale,
+    gap: SPACING.md * scale,
+    isSingleColumn: contentWidth / textScale < MIN_WIDTH_FOR_COLUMNS,
+    isTall: contentHeight / scale >= MIN_TALL_HEIGHT,
+  };
+}
