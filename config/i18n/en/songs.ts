@@ -1,1 +1,6 @@
-export const songs = {};
+export const songs = {
+  title: 'Songs',
+  more: 'More songs',
+  playedCount: '{{passedCount}} of {{songCount}} songs played',
+  difficulty: {1: 'easy', 2: 'medium', 3: 'hard'},
+};

@@ -1,3 +1,8 @@
 import type {songs as english} from '../en/songs';
 
-export const songs: typeof english = {};
+export const songs: typeof english = {
+  title: 'Bài hát',
+  more: 'Xem thêm bài hát',
+  playedCount: 'Đã đàn {{passedCount}} trên {{songCount}} bài hát',
+  difficulty: {1: 'dễ', 2: 'vừa', 3: 'khó'},
+};
