@@ -191,8 +191,8 @@ export const THEORY_LINES = {
     vi: 'Đây là dấu giáng. Từ phím Si, con nhảy sang phím đen bên trái: đó là Si giáng!',
   },
   theorySlideForward: {
-    en: 'Put your thumb on D and slide your hand forward. Keep finger three round on the black key.',
-    vi: 'Con đặt ngón cái lên phím Rê rồi đưa tay vào trong một chút. Ngón số ba vẫn khum tròn trên phím đen nhé!',
+    en: 'Move both hands to D, and slide them forward. Keep finger three round on the black key.',
+    vi: 'Con chuyển hai tay sang Rê rồi đưa tay vào trong một chút. Ngón số ba vẫn khum tròn trên phím đen nhé!',
   },
   theoryChord: {
     en: 'Three frogs sing C, E and G at the same time. Together they make a chord!',

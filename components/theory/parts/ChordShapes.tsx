@@ -27,15 +27,15 @@ export function ChordShapes({range, chords}: ChordShapesProps) {
     const top = 14 + index * ROW_HEIGHT;
     return (
       <Fragment key={root}>
-        <Sprite name={picture} at={{x: 208, y: top + 26}} width={74} />
+        <Sprite name={picture} at={{x: 178, y: top + 29}} width={66} />
         <NameTag
           note={root}
           suffix={index === 2 ? '7' : ''}
-          at={{x: 208, y: top + 46}}
+          at={{x: 240, y: top + 29}}
           size={18}
         />
         <Keys
-          edges={[266, top, 530, top + 58]}
+          edges={[282, top, 550, top + 58]}
           range={range}
           lit={notes}
           leftFingers={index === 0 ? TONIC_FINGERS : INVERSION_FINGERS}

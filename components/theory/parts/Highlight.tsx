@@ -5,6 +5,8 @@ import {getBoxStyle} from '../../music/boxStyle';
 import {useScale} from './canvas';
 
 const BORDER_WIDTH = 2;
+/** In hexadecimal. Staff lines show through the tint. */
+const TINT_ALPHA = '38';
 
 interface HighlightProps {
   /** The top left and bottom right corners. */
@@ -21,7 +23,7 @@ export function Highlight({from, to, color = 'mi'}: HighlightProps) {
     borderRadius: RADII.tile * scale,
     borderWidth: BORDER_WIDTH * scale,
     borderColor: PALETTES[color].base,
-    backgroundColor: PALETTES[color].light,
+    backgroundColor: PALETTES[color].base + TINT_ALPHA,
   };
   return <View style={[getBoxStyle(box, scale), tintStyle]} />;
 }

@@ -14,7 +14,7 @@ import {getBoxStyle} from '../../music/boxStyle';
 import {KeyNames} from '../../music/KeyNames';
 import {getKeyStyle, getTargetKeyStyle} from '../../music/keyStyle';
 import {useNoteNames} from '../../music/useNoteNames';
-import {convertEdges, useScale, type Edges} from './canvas';
+import {convertEdges, getOutlineStyle, useScale, type Edges} from './canvas';
 import {FingerNumber, FINGERS} from './hands';
 import {NameTag} from './labels';
 import {PlayingHand, type Fingertip} from './PlayingHand';
@@ -36,18 +36,22 @@ interface KeysProps {
   readonly leftFingers?: readonly Finger[];
   /** Whether each lit white key's character looks over the top edge. Default true. */
   readonly showsHeads?: boolean;
+  /** Whether a hand covers the front of the keys, which moves the names to the case. */
+  readonly isFrontCovered?: boolean;
   readonly children?: (locateKey: KeyLocator) => ReactNode;
 }
 
 const CASE_WIDTH = 6;
-const MAXIMUM_HAND_UNIT = 34;
+const RING_WIDTH = 4;
+const MAXIMUM_HAND_UNIT = 36;
 const MAXIMUM_HEAD_SIZE = 42;
 const MAXIMUM_NAME_SIZE = 17;
 /** How far fingers 1 to 5 reach past the keys' front edge, in hand units. */
-const FINGER_REACHES = [0.22, 0.95, 1.1, 0.95, 0.55];
-const LIFTED_FINGER_REACH = -0.2;
+const FINGER_REACHES = [0.2, 1.05, 1.25, 1.1, 0.7];
+/** How far a hand moves into the keys when a finger is on a black key, in hand units. */
+const BLACK_KEY_ADVANCE = 0.35;
 /** Moves two thumbs on one key apart, in hand units. */
-const SHARED_KEY_OFFSET = 0.42;
+const SHARED_KEY_OFFSET = 0.38;
 
 function findKey(keys: readonly KeyRectangle[], note: string): KeyRectangle {
   return getItemAt(keys, parsePitch(note).midi - getItemAt(keys, 0).midi);
@@ -62,6 +66,7 @@ export function Keys({
   left,
   leftFingers,
   showsHeads = true,
+  isFrontCovered = Boolean(right ?? left),
   children,
 }: KeysProps) {
   const scale = useScale();
@@ -89,17 +94,25 @@ export function Keys({
 
   const renderKey = (key: KeyRectangle) => {
     const pitch = litPitches.find(({midi}) => midi === key.midi);
-    const style = pitch
-      ? getTargetKeyStyle(key, PALETTES[getPitchCharacter(pitch)], false)
-      : getKeyStyle(key, PALETTES.pink, false);
+    const restingStyle = getKeyStyle(key, PALETTES.pink, false);
+    if (!pitch) {
+      return <View key={key.midi} style={restingStyle} />;
+    }
+    const palette = PALETTES[getPitchCharacter(pitch)];
+    // The narration calls it a black key, so it stays black inside a coloured ring.
+
+    const style = key.isBlack
+      ? {...restingStyle, ...getOutlineStyle(RING_WIDTH * scale, palette.base)}
+      : getTargetKeyStyle(key, palette, false);
     return <View key={key.midi} style={style} />;
   };
 
   const renderLabel = (note: string, index: number) => {
     const size = Math.min(keyWidth * 0.43, MAXIMUM_NAME_SIZE);
-    // A hand covers the front of the keys, so the names move to the case.
-    const whiteKeyY = right || left ? box.top - 2 : box.bottom - size * 1.25;
-    const y = findKey(keys, note).isBlack ? box.top + size * 1.25 : whiteKeyY;
+    const whiteKeyY = isFrontCovered ? box.top - 2 : box.bottom - size * 1.25;
+    const y = findKey(keys, note).isBlack
+      ? box.top + size * (isFrontCovered ? 0.8 : 1.25)
+      : whiteKeyY;
     const finger = leftFingers?.[index];
     if (finger) {
       return (
@@ -119,7 +132,7 @@ export function Keys({
 
   const renderHead = (note: string) => {
     const size = Math.min(keyWidth * 1.12, MAXIMUM_HEAD_SIZE);
-    const y = box.top - size * (right || left ? 0.66 : 0.54);
+    const y = box.top - size * (isFrontCovered ? 0.66 : 0.54);
     const name =
       `characters/${getPitchCharacter(parsePitch(note))}-head` as const;
     return (
@@ -130,30 +143,30 @@ export function Keys({
   };
 
   const renderHand = (hand: Hand, position: string) => {
-    const tokens = position.split(' ');
+    const notes = position.split(' ');
+    const hasBlackKey = notes.some(note => findKey(keys, note).isBlack);
+    const frontY =
+      box.bottom - (hasBlackKey ? BLACK_KEY_ADVANCE * handUnit : 0);
     const sharesThumbKey = right?.split(' ')[0] === left?.split(' ')[0];
     const thumbOffset = sharesThumbKey ? SHARED_KEY_OFFSET * handUnit : 0;
     const fingertips = FINGERS.map((finger, index): Fingertip => {
-      const token = getItemAt(tokens, index);
-      const note = token.replace(/[()]/g, '');
+      const note = getItemAt(notes, index);
       const key = findKey(keys, note);
-      const reach =
-        token === note ? getItemAt(FINGER_REACHES, index) : LIFTED_FINGER_REACH;
       const y = key.isBlack
         ? box.top + key.height / scale - 0.2 * handUnit
-        : box.bottom - reach * handUnit;
+        : frontY - getItemAt(FINGER_REACHES, index) * handUnit;
       const offsetX = finger === 1 ? thumbOffset : 0;
       return {
         ...locateKey(note, y, hand === 'right' ? offsetX : -offsetX),
         finger,
-        isPressing: litNotes.includes(token),
+        isPressing: litNotes.includes(note),
       };
     });
     return (
       <PlayingHand
         hand={hand}
         fingertips={fingertips}
-        frontY={box.bottom}
+        frontY={frontY}
         unit={handUnit}
       />
     );
@@ -162,7 +175,7 @@ export function Keys({
   const caseStyle = {
     backgroundColor: COLORS.piano,
     borderRadius: (RADII.key / 2) * scale,
-    boxShadow: `0px 0px 0px ${CASE_WIDTH * scale}px ${COLORS.piano}`,
+    ...getOutlineStyle(CASE_WIDTH * scale, COLORS.piano),
   };
   return (
     <>
@@ -174,8 +187,8 @@ export function Keys({
       {showsHeads && litNotes.map(renderHead)}
       {left && renderHand('left', left)}
       {right && renderHand('right', right)}
-      {litNotes.map(renderLabel)}
       {children?.(locateKey)}
+      {litNotes.map(renderLabel)}
     </>
   );
 }

@@ -6,7 +6,7 @@ import {getItemAt} from '../../../domain/getItemAt';
 import type {Finger, Hand} from '../../../domain/music/piece';
 import {ScoreCanvas} from '../../music/ScoreCanvas';
 import {CANVAS_HEIGHT, useScale} from './canvas';
-import {FingerNumber} from './hands';
+import {FingerNumber, FINGERS} from './hands';
 
 export interface Fingertip extends Point {
   readonly finger: Finger;
@@ -20,22 +20,23 @@ interface PlayingHandProps {
   readonly fingertips: readonly Fingertip[];
   /** The y of the keys' front edge. */
   readonly frontY: number;
-  /** The distance between two relaxed fingertips, which is the unit of the hand's geometry. */
+  /** The unit of the hand's geometry: about one key's width. */
   readonly unit: number;
 }
 
 const SKIN = {fill: '#FBD2AB', edge: '#D99562'};
 /** For a right hand, from the keys' front edge under finger 3. */
 const KNUCKLES: Record<Finger, Point> = {
-  1: {x: -0.45, y: 1.85},
-  2: {x: -0.76, y: 0.7},
-  3: {x: -0.02, y: 0.6},
-  4: {x: 0.7, y: 0.7},
-  5: {x: 1.28, y: 0.9},
+  1: {x: -0.4, y: 1.6},
+  2: {x: -0.75, y: 0.4},
+  3: {x: -0.02, y: 0.3},
+  4: {x: 0.7, y: 0.4},
+  5: {x: 1.28, y: 0.6},
 };
 const PALM_PATH =
-  'M-1.1 0.5Q0.1 0.15 1.6 0.62Q1.65 1.6 1 2.15V2.5H-0.6V2.15Q-1.15 1.7 -1.1 0.5Z';
-const SLEEVE = {x: -0.8, y: 2.2, width: 2, height: 6, rx: 0.25};
+  'M-1.08 0.2Q0.1 -0.15 1.6 0.35Q1.6 1.4 0.95 2.05V2.4H-0.6V2.05Q-1.05 1.5 -1.08 0.2Z';
+
+const SLEEVE = {x: -0.8, y: 2.1, width: 2, height: 6, rx: 0.25};
 const FINGER_WIDTHS: Record<Finger, number> = {
   1: 0.84,
   2: 0.66,
@@ -45,8 +46,6 @@ const FINGER_WIDTHS: Record<Finger, number> = {
 };
 const OUTLINE_WIDTH = 0.13;
 const BADGE_SIZE = 0.82;
-/** The thumb passes under the fingers, and finger 3 crosses over them. */
-const DRAWING_ORDER: readonly Finger[] = [1, 5, 4, 2, 3];
 
 /** A hand from above, with each finger reaching to its own key. */
 export function PlayingHand({
@@ -56,18 +55,15 @@ export function PlayingHand({
   unit,
 }: PlayingHandProps) {
   const scale = useScale();
+  const thumb = getItemAt(fingertips, 0);
+  const span = getItemAt(fingertips, 4).x - thumb.x;
   const unitX = hand === 'right' ? unit : -unit;
-  const longFingers = fingertips.slice(1);
-  const originX =
-    longFingers.reduce(
-      (sum, {x, finger}) => sum + x - (finger - 3) * unitX,
-      0,
-    ) / longFingers.length;
+  const originX = thumb.x + span / 2;
   const transform = `matrix(${unitX} 0 0 ${unit} ${originX} ${frontY})`;
   const box = {
-    left: originX - 4 * unit,
+    left: originX - Math.abs(span) / 2 - unit,
     top: Math.min(...fingertips.map(tip => tip.y)) - unit,
-    right: originX + 4 * unit,
+    right: originX + Math.abs(span) / 2 + unit,
     bottom: CANVAS_HEIGHT,
   };
 
@@ -76,7 +72,7 @@ export function PlayingHand({
     const knuckle = KNUCKLES[finger];
     const x = (tip.x - originX) / unitX;
     const y = (tip.y - frontY) / unit;
-    const bend = `${0.85 * x + 0.15 * knuckle.x} ${0.4 * y + 0.6 * knuckle.y}`;
+    const bend = `${0.75 * x + 0.25 * knuckle.x} ${0.35 * y + 0.65 * knuckle.y}`;
     const stroke = {
       d: `M${knuckle.x} ${knuckle.y}Q${bend} ${x} ${y}`,
       fill: 'none',
@@ -105,7 +101,7 @@ export function PlayingHand({
           stroke={SKIN.edge}
           strokeWidth={OUTLINE_WIDTH}
         />
-        {DRAWING_ORDER.map(renderFinger)}
+        {FINGERS.map(renderFinger)}
         <Path d={PALM_PATH} transform={transform} fill={SKIN.fill} />
         <Rect
           {...SLEEVE}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Path} from 'react-native-svg';
 import {COLORS} from '../../../config/theme';
+import type {CharacterKey} from '../../../domain/characters';
 import {engraveVoice, type Voice} from '../../../domain/engraving/engraveVoice';
 import {
   formatPath,
@@ -30,7 +31,7 @@ interface RhythmCardProps extends Pick<
   readonly edges: Edges;
   /** Durations in beats, with `r` before a rest and `|` between measures: '1 r1 2'. */
   readonly rhythm: string;
-  /** One character a beat, shown under it. */
+  /** Characters at equal intervals under the bars: '123', or '1•2•' with half beats. */
   readonly counts: string;
   /** Pictures on the bars: the beat at each centre, the picture and its width. */
   readonly sprites: readonly (readonly [
@@ -38,6 +39,7 @@ interface RhythmCardProps extends Pick<
     name: PictureName,
     width: number,
   ])[];
+  readonly barColor?: CharacterKey;
   /** The size of the notes. */
   readonly staffSpace?: number;
   readonly children?: (locateBeat: BeatLocator) => ReactNode;
@@ -58,11 +60,11 @@ const RHYTHM_PITCH = 'F4';
 /** Returns a voice's notes and rests in staff spaces, with each at `getX` of its start. */
 function formatVoice(
   {chords, rests}: Voice,
-  getX: (startBeat: number, durationBeats: number) => number,
+  getX: (startBeat: number) => number,
 ): string {
   const beamEnds: Point[] = [];
   const paths = chords.map(({startBeat, shapes, noteheads, beamAnchor}) => {
-    const x = getX(startBeat, getItemAt(noteheads, 0).note.durationBeats);
+    const x = getX(startBeat);
     if (beamAnchor) {
       beamEnds.push({
         x: x + beamAnchor.x + (beamEnds.length % 2) * STEM_THICKNESS,
@@ -92,7 +94,7 @@ function formatVoice(
   };
   for (const {startBeat, glyph} of rests) {
     const shapes = glyph.name === 'restHalf' ? [glyph, restLine] : [glyph];
-    paths.push(formatPath(shapes, {x: getX(startBeat, 1), y: 0.4}));
+    paths.push(formatPath(shapes, {x: getX(startBeat), y: 0.4}));
   }
   return paths.join('');
 }
@@ -103,6 +105,7 @@ export function RhythmCard({
   rhythm,
   counts,
   sprites,
+  barColor,
   staffSpace = DEFAULT_STAFF_SPACE,
   children,
   ...meter
@@ -114,20 +117,23 @@ export function RhythmCard({
     (_, rest, beats) => `${rest || RHYTHM_PITCH}:${beats}`,
   );
   const piece = parseExample({...meter, right});
-  const beatWidth = (box.right - box.left - 2 * SIDE_PADDING) / counts.length;
+  const measures = listMeasures(piece);
+  const beatCount = getItemAt(measures, measures.length - 1).endBeat;
+  const beatWidth = (box.right - box.left - 2 * SIDE_PADDING) / beatCount;
+  const countIntervalBeats = beatCount / counts.length;
   const locateBeat: BeatLocator = (beat, offsetY = 0) => ({
     x: box.left + SIDE_PADDING + beat * beatWidth,
     y: box.bottom - BAR_OFFSET + offsetY,
   });
 
-  const getX = (startBeat: number, durationBeats: number) =>
-    locateBeat(startBeat + Math.min(durationBeats, 1) / 2).x / staffSpace;
-  const measurePaths = listMeasures(piece).map(measure => {
+  const getX = (startBeat: number) =>
+    locateBeat(startBeat + countIntervalBeats / 2).x / staffSpace;
+  const measurePaths = measures.map(measure => {
     const notes = piece.notes.filter(
       ({startBeat}) =>
         startBeat >= measure.startBeat && startBeat < measure.endBeat,
     );
-    const x = getX(measure.startBeat, 0);
+    const x = locateBeat(measure.startBeat).x / staffSpace;
     const barLines: Shape[] =
       measure.startBeat > 0
         ? [
@@ -154,6 +160,7 @@ export function RhythmCard({
       {piece.notes.map(({startBeat, durationBeats}) => (
         <Highlight
           key={startBeat}
+          color={barColor}
           from={locateBeat(startBeat + BAR_GAP / beatWidth, -BAR_HALF_HEIGHT)}
           to={locateBeat(
             startBeat + durationBeats - BAR_GAP / beatWidth,
@@ -176,8 +183,11 @@ export function RhythmCard({
         <Numeral
           key={index}
           text={text}
-          at={locateBeat(index + 0.5, BAR_OFFSET - COUNT_OFFSET)}
-          beat={{index, count: counts.length}}
+          at={locateBeat(
+            (index + 0.5) * countIntervalBeats,
+            BAR_OFFSET - COUNT_OFFSET,
+          )}
+          beat={{index: index * countIntervalBeats, count: beatCount}}
         />
       ))}
     </>

@@ -15,12 +15,13 @@ const SKY_GRADIENTS: Record<CharacterKey, readonly string[]> = {
   la: ['#B9DDFF', '#F6FBFF'],
   si: ['#4B3C9F', '#C9A6EE'],
 };
-const SKY_CENTER = {x: CANVAS_WIDTH / 2, y: 67};
-/** Wider than the canvas, so that the landmarks at its sides stay clear of the explanation. */
+/** Sky and ground are wider than the canvas, so that their landmarks stay clear of the explanation. */
+const SKY_WIDTH = 760;
+const SKY_CENTER = {x: CANVAS_WIDTH / 2, y: 80};
 const GROUND_WIDTH = 690;
 const GROUND_CENTER = {x: CANVAS_WIDTH / 2 - 12, y: 128};
-const GUIDE_CENTER = {x: 66, y: 154};
-const GUIDE_SIZE = 174;
+const GUIDE_CENTER = {x: 69, y: 156};
+const GUIDE_SIZE = 168;
 
 interface SceneProps {
   /** The guide character of the land whose scenery is shown. */
@@ -40,11 +41,7 @@ export function Scene({
 }: SceneProps) {
   return (
     <Backdrop colors={SKY_GRADIENTS[guide]}>
-      <Sprite
-        name={`scenery/${guide}Sky`}
-        at={SKY_CENTER}
-        width={CANVAS_WIDTH}
-      />
+      <Sprite name={`scenery/${guide}Sky`} at={SKY_CENTER} width={SKY_WIDTH} />
       <Sprite
         name={`scenery/${guide}Ground`}
         at={GROUND_CENTER}

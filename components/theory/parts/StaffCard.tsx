@@ -34,7 +34,7 @@ interface StaffCardProps extends ExampleNotation {
   readonly showsNames?: boolean;
   /** The index of a note whose line or space is tinted across the staff. */
   readonly markedNoteIndex?: number;
-  /** Drawn on the card, under the notation. */
+  /** Drawn over the staff lines and under the notes. */
   readonly children?: (
     locateNote: NoteLocator,
     locateOnStaff: StaffLocator,
@@ -110,13 +110,17 @@ export function StaffCard({
   return (
     <>
       <Card edges={edges} />
-      {children?.(locateNote, locateOnStaff)}
       <View style={boxStyle}>
         {markedNoteIndex !== undefined && (
           <View style={getMarkStyle(markedNoteIndex)} />
         )}
         <ScoreFrame score={score} {...size}>
           <StaffLines score={score} />
+        </ScoreFrame>
+      </View>
+      {children?.(locateNote, locateOnStaff)}
+      <View style={boxStyle}>
+        <ScoreFrame score={score} {...size}>
           <StaffHeader score={score} />
           {score.layout.measures.map(measure => (
             <Measure

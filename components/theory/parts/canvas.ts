@@ -12,9 +12,8 @@ export type Edges = readonly [
   bottom: number,
 ];
 
-/** Regions right of the guide character: one wide part, or a card with keys beside it. */
+/** Regions right of the guide character: one wide card, or a card with keys beside it. */
 export const WIDE_CARD: Edges = [150, 14, 554, 222];
-export const WIDE_KEYS: Edges = [158, 54, 550, 152];
 export const SIDE_CARD: Edges = [138, 36, 296, 204];
 export const SIDE_KEYS: Edges = [312, 54, 554, 152];
 
@@ -40,4 +39,9 @@ export function getCenteredBox(
     right: x + width / 2,
     bottom: y + height / 2,
   };
+}
+
+/** A border outside the view's box. A spread shadow would be missing before Android 9. */
+export function getOutlineStyle(outlineWidth: number, outlineColor: string) {
+  return {outlineWidth, outlineColor, outlineStyle: 'solid'} as const;
 }

@@ -10,7 +10,7 @@ import {MusicGlyph} from '../../music/MusicGlyph';
 import {NoteName} from '../../music/NoteName';
 import {useNoteNames} from '../../music/useNoteNames';
 import {createBeatAnimation} from './animations';
-import {getCenteredBox, useScale} from './canvas';
+import {getCenteredBox, getOutlineStyle, useScale} from './canvas';
 
 interface LabelProps {
   /** The centre. */
@@ -18,6 +18,7 @@ interface LabelProps {
   readonly size?: number;
 }
 
+const TAG_OUTLINE_WIDTH = 1.5;
 /** In font sizes. */
 const TAG_HEIGHT = 1.4;
 const TAG_CHARACTER_WIDTH = 0.5;
@@ -50,7 +51,7 @@ export function NameTag({
         ...getBoxStyle(box, scale),
         borderRadius: RADII.pill,
         backgroundColor: PALETTES[characterKey].base,
-        boxShadow: `0px 0px 0px ${1.5 * scale}px ${COLORS.white}`,
+        ...getOutlineStyle(TAG_OUTLINE_WIDTH * scale, COLORS.white),
       }}
     />
   );

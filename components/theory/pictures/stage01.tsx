@@ -30,23 +30,29 @@ export const STAGE_1_PICTURES = {
   ),
   theoryFindC: (
     <Scene guide="do">
-      <Sprite name="theory/wholePiano" at={{x: 352, y: 28}} width={408} />
+      <Sprite name="theory/wholePiano" at={{x: 284, y: 28}} width={420} />
       <Keys
-        edges={[154, 124, 550, 228]}
-        range="F3 B4"
+        edges={[154, 118, 550, 230]}
+        range="A3 B4"
         lit="C4"
         showsHeads={false}>
         {key => (
           <>
-            <Sprite name="theory/roof" at={key('D4', 92)} width={116} />
-            <Sprite name="props/starSmall" at={key('C#4', 156)} width={22} />
-            <Sprite name="props/starSmall" at={key('D#4', 156)} width={22} />
+            <Sprite name="theory/roof" at={key('D4', 83)} width={130} />
+            {['C#4', 'D#4'].map(note => (
+              <Sprite
+                key={note}
+                name="theory/starKey"
+                at={key(note, 146)}
+                width={32}
+              />
+            ))}
             <Sprite
               name="characters/do-head"
-              at={key('C4', 180, -2)}
-              width={38}
+              at={key('C4', 180, -3)}
+              width={44}
             />
-            <Arrow from={{x: 330, y: 52}} to={key('C4', 146, -8)} />
+            <Arrow from={key('C4', 54)} to={key('C4', 150, -10)} />
           </>
         )}
       </Keys>

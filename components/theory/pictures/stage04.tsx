@@ -1,5 +1,5 @@
+import {Arrow} from '../parts/Arrow';
 import {SIDE_CARD, SIDE_KEYS, WIDE_CARD} from '../parts/canvas';
-import {OpenHand} from '../parts/hands';
 import {Highlight} from '../parts/Highlight';
 import {Keys} from '../parts/Keys';
 import {LEFT_HAND, RIGHT_HAND} from '../parts/positions';
@@ -12,8 +12,8 @@ export const STAGE_4_PICTURES = {
   theoryTwoThumbs: (
     <Scene guide="re" pose="cheer">
       <Keys
-        edges={[160, 56, 550, 152]}
-        range="E3 A4"
+        edges={[176, 56, 536, 152]}
+        range="F3 G4"
         lit="B3 C4"
         left={LEFT_HAND.middleC}
         right={RIGHT_HAND.c}
@@ -22,26 +22,30 @@ export const STAGE_4_PICTURES = {
   ),
   theoryGrandStaff: (
     <Scene guide="re">
-      <Sprite name="theory/tree" at={{x: 350, y: 120}} width={410} />
       <StaffCard
-        edges={[216, 26, 484, 210]}
-        right="G4:1 C4:1 r:1"
-        left="r:1 r:1 F3:1"
+        edges={WIDE_CARD}
+        staffEdges={[290, 14, 550, 222]}
+        right="C4:1 E4:1 G4:1"
+        left="C4:1 A3:1 F3:1"
         beats={3}
         showsNames={false}>
         {note => (
           <>
+            <Sprite name="theory/tree" at={{x: 224, y: 118}} width={136} />
             <Highlight
-              from={note(1, -16, -12)}
-              to={note(1, 16, 12)}
+              from={note(1, -18, -14)}
+              to={note(0, 18, 14)}
               color="do"
             />
-            <Sprite name="characters/do-head" at={note(1, -34, 8)} width={34} />
+            <Sprite
+              name="characters/do-head"
+              at={{x: 224, y: 128}}
+              width={52}
+            />
+            <Arrow from={{x: 254, y: 128}} to={{x: note(0).x - 22, y: 128}} />
           </>
         )}
       </StaffCard>
-      <OpenHand hand="right" at={{x: 518, y: 66}} size={64} />
-      <OpenHand hand="left" at={{x: 518, y: 170}} size={64} />
     </Scene>
   ),
   theoryQuarterRest: (

@@ -55,13 +55,13 @@ export const STAGE_5_PICTURES = {
           [2.5, 'scenery/reMotif', 28],
           [3.5, 'scenery/reMotif', 28],
         ]}>
-        {beat => <Sprite name="theory/gate" at={beat(1, -96)} width={60} />}
+        {beat => <Sprite name="theory/gate" at={beat(1, -100)} width={54} />}
       </RhythmCard>
       <Sprite
         name="theory/foxStep"
-        at={{x: 70, y: 150}}
-        width={174}
-        route={[{x: 92, y: 150}]}
+        at={{x: 56, y: 154}}
+        width={168}
+        route={[{x: 74, y: 154}]}
       />
     </Scene>
   ),

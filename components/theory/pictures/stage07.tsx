@@ -46,7 +46,7 @@ export const STAGE_7_PICTURES = {
           <>
             <Highlight
               from={note(0, -18, -12)}
-              to={note(0, 200, 12)}
+              to={{x: 526, y: note(0).y + 12}}
               color="do"
             />
             <Sprite name="theory/lanternDo" at={note(0, 90, -6)} width={56} />
@@ -83,7 +83,7 @@ export const STAGE_7_PICTURES = {
   ),
   theoryBassDAndF: (
     <Scene guide="mi" pose="encourage">
-      <StaffCard edges={SIDE_CARD} left="D3:2 F3:2" />
+      <StaffCard edges={SIDE_CARD} left="D3:1 F3:1" beats={2} />
       <Keys
         edges={[312, 74, 554, 160]}
         range="B2 A3"

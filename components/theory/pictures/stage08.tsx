@@ -1,3 +1,4 @@
+import {Arrow} from '../parts/Arrow';
 import {WIDE_CARD} from '../parts/canvas';
 import {Highlight} from '../parts/Highlight';
 import {RhythmCard} from '../parts/RhythmCard';
@@ -11,19 +12,18 @@ export const STAGE_8_PICTURES = {
         edges={WIDE_CARD}
         rhythm="1 0.5 0.5"
         beats={2}
-        counts="12"
+        counts="1•2•"
         sprites={[
-          [0.5, 'theory/paw', 54],
+          [0.25, 'theory/paw', 54],
           [1.25, 'theory/paw', 28],
           [1.75, 'theory/paw', 28],
         ]}>
         {beat => (
-          <Sprite
-            name="characters/mi-head"
-            at={beat(0.18, -54)}
-            width={46}
-            route={[beat(1.06, -54), beat(1.5, -54)]}
-          />
+          <>
+            <Arrow from={beat(0.45)} to={beat(0.9)} />
+            <Sprite name="characters/mi-idle" at={beat(0.62, -72)} width={96} />
+            <Sprite name="theory/catRun" at={beat(1.53, -58)} width={60} />
+          </>
         )}
       </RhythmCard>
     </Scene>
@@ -31,10 +31,11 @@ export const STAGE_8_PICTURES = {
   theoryBeam: (
     <Scene guide="mi">
       <RhythmCard
-        edges={[150, 14, 554, 222]}
+        edges={WIDE_CARD}
         rhythm="0.5 0.5 0.5 0.5"
         beats={2}
-        counts="12"
+        counts="1•2•"
+        barColor="sol"
         sprites={[0.25, 0.75, 1.25, 1.75].map(beat => [
           beat,
           'theory/catRun',

@@ -20,9 +20,9 @@ export const STAGE_10_PICTURES = {
             {['F#4', 'G#4', 'A#4'].map(note => (
               <Sprite
                 key={note}
-                name="props/starSmall"
-                at={key(note, 146)}
-                width={24}
+                name="theory/starKey"
+                at={key(note, 138)}
+                width={32}
               />
             ))}
             <Sprite name="characters/sol-head" at={key('G4', 178)} width={42} />
@@ -34,15 +34,15 @@ export const STAGE_10_PICTURES = {
   theoryHopToG: (
     <Scene guide="fa" pose="none">
       <Keys
-        edges={[80, 92, 490, 170]}
-        range="B3 F5"
+        edges={[90, 96, 478, 172]}
+        range="B3 E5"
         lit="C4 G4"
         right={RIGHT_HAND.g}
         showsHeads={false}>
         {key => (
           <>
-            <Sprite name="theory/lilyPad" at={key('C4', 70)} width={92} />
-            <Sprite name="theory/lilyPad" at={key('G4', 70)} width={92} />
+            <Sprite name="theory/lilyPad" at={key('C4', 68)} width={92} />
+            <Sprite name="theory/lilyPad" at={key('G4', 68)} width={92} />
             <Arrow from={key('D4', 44)} to={key('G4', 44, -24)} rise={24} />
             <Sprite
               name="theory/frogHop"

@@ -1,8 +1,8 @@
 import {Arrow} from '../parts/Arrow';
 import {Card} from '../parts/Card';
 import {Keys} from '../parts/Keys';
-import {Glyph} from '../parts/labels';
-import {RIGHT_HAND} from '../parts/positions';
+import {Glyph, NameTag} from '../parts/labels';
+import {LEFT_HAND, RIGHT_HAND} from '../parts/positions';
 import {Scene} from '../parts/Scene';
 import {Sprite} from '../parts/Sprite';
 import {StaffCard} from '../parts/StaffCard';
@@ -16,10 +16,11 @@ export const STAGE_11_PICTURES = {
       <Keys
         edges={[312, 106, 554, 226]}
         range="E4 A4"
-        lit="F4 F#4"
+        lit="F#4"
         showsHeads={false}>
         {key => (
           <>
+            <NameTag note="F4" at={key('F4', 204)} size={17} />
             <Arrow
               from={key('F4', 26, -16)}
               to={key('F#4', 26, 22)}
@@ -44,10 +45,11 @@ export const STAGE_11_PICTURES = {
       <Keys
         edges={[312, 106, 554, 226]}
         range="G4 C5"
-        lit="B4 Bb4"
+        lit="Bb4"
         showsHeads={false}>
         {key => (
           <>
+            <NameTag note="B4" at={key('B4', 204)} size={17} />
             <Arrow
               from={key('B4', 26, 16)}
               to={key('Bb4', 26, -22)}
@@ -67,15 +69,12 @@ export const STAGE_11_PICTURES = {
   theorySlideForward: (
     <Scene guide="fa" pose="encourage">
       <Keys
-        edges={[190, 56, 520, 166]}
-        range="B3 C5"
-        lit={RIGHT_HAND.d}
+        edges={[146, 58, 556, 160]}
+        range="C3 B4"
+        lit="D3 F#3 D4 F#4"
+        left={LEFT_HAND.d}
         right={RIGHT_HAND.d}>
-        {key =>
-          ['C4', 'B4'].map(note => (
-            <Arrow key={note} from={key(note, 226)} to={key(note, 184)} />
-          ))
-        }
+        {key => <Arrow from={key('B3', 228, 14)} to={key('B3', 178, 14)} />}
       </Keys>
     </Scene>
   ),

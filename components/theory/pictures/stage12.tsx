@@ -12,7 +12,12 @@ export const STAGE_12_PICTURES = {
   theoryChord: (
     <Scene guide="fa" pose="none">
       <Sprite name="theory/frogStack" at={{x: 70, y: 120}} width={124} />
-      <StaffCard edges={SIDE_CARD} left="C3+E3+G3:2" beats={2} />
+      <StaffCard
+        edges={SIDE_CARD}
+        left="C3+E3+G3:2"
+        beats={2}
+        showsNames={false}
+      />
       <Keys
         edges={[312, 106, 554, 216]}
         range="C3 G3"
@@ -55,12 +60,16 @@ export const STAGE_12_PICTURES = {
         leftFingers={{1: 'sol', 3: 'mi', 5: 'do'}}>
         {note => (
           <>
-            <Sprite name="theory/lilyPad" at={note(1, 106, 6)} width={160} />
-            <Sprite name="scenery/faMotif" at={note(1, 106, -14)} width={56} />
             <Highlight
               from={note(2, -20, -14)}
-              to={note(0, 20, 14)}
+              to={{x: 524, y: note(0).y + 14}}
               color="fa"
+            />
+            <Sprite name="theory/lilyPad" at={note(1, 96, 2)} width={130} />
+            <Sprite
+              name="characters/fa-sing"
+              at={note(1, 96, -24)}
+              width={70}
             />
           </>
         )}

@@ -9,13 +9,19 @@ import {StaffCard} from '../parts/StaffCard';
 export const STAGE_13_PICTURES = {
   theoryChordV7: (
     <Scene guide="sol">
-      <StaffCard edges={SIDE_CARD} left="B2+F3+G3:2" beats={2} />
+      <StaffCard
+        edges={SIDE_CARD}
+        left="B2+F3+G3:2"
+        beats={2}
+        showsNames={false}
+      />
+      <NameTag note="G3" suffix="7" at={{x: 217, y: 38}} size={22} />
       <Keys
         edges={SIDE_KEYS}
         range="A2 A3"
         lit="B2 F3 G3"
         left="G3 F3 E3 D3 B2">
-        {key => <Arrow from={key('C3', 186)} to={key('B2', 186, -10)} />}
+        {key => <Arrow from={key('C3', 196, -10)} to={key('B2', 196, -20)} />}
       </Keys>
     </Scene>
   ),
@@ -57,14 +63,15 @@ export const STAGE_13_PICTURES = {
   theoryMatchChords: (
     <Scene guide="sol" pose="encourage">
       <StaffCard
-        edges={[140, 14, 360, 222]}
+        edges={[140, 10, 360, 226]}
+        staffEdges={[140, 36, 360, 226]}
         right="C4:1 E4:1 G4:1"
         left="C3+E3+G3:3"
         beats={3}
         showsNames={false}>
         {note => (
           <>
-            <Sprite name="theory/house" at={note(1, 72)} width={62} />
+            <Sprite name="theory/house" at={note(1, 62)} width={56} />
             {(['do', 'mi', 'sol'] as const).map((name, index) => (
               <Sprite
                 key={name}
@@ -77,14 +84,15 @@ export const STAGE_13_PICTURES = {
         )}
       </StaffCard>
       <StaffCard
-        edges={[370, 14, 558, 222]}
+        edges={[370, 10, 558, 226]}
+        staffEdges={[370, 36, 558, 226]}
         right="D4:1 F4:1"
         left="B2+F3+G3:2"
         beats={2}
         showsNames={false}>
         {note => (
           <>
-            <Sprite name="theory/boat" at={note(1, 54, 6)} width={54} />
+            <Sprite name="theory/boat" at={note(1, 48, 6)} width={48} />
             {(['re', 'fa'] as const).map((name, index) => (
               <Sprite
                 key={name}

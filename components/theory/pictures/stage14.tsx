@@ -15,7 +15,7 @@ export const STAGE_14_PICTURES = {
         edges={WIDE_CARD}
         rhythm="1.5 0.5"
         beats={2}
-        counts="12"
+        counts="1•2•"
         sprites={[
           [0.75, 'theory/wave', 176],
           [1.75, 'theory/splash', 50],
@@ -47,7 +47,8 @@ export const STAGE_14_PICTURES = {
       <RhythmCard
         edges={WIDE_CARD}
         rhythm="1.5 0.5 1.5 0.5"
-        counts="1234"
+        counts="1•2•3•4•"
+        barColor="sol"
         sprites={[
           [0.4, 'theory/clap', 56],
           [1.75, 'theory/clap', 36],
@@ -77,7 +78,7 @@ export const STAGE_14_PICTURES = {
           <>
             <Highlight
               from={note(2, -20, -14)}
-              to={note(0, 196, 14)}
+              to={{x: 524, y: note(0).y + 14}}
               color="sol"
             />
             <Sprite name="theory/boat" at={note(1, 100, -4)} width={60} />

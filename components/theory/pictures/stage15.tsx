@@ -10,7 +10,13 @@ import {StaffCard} from '../parts/StaffCard';
 export const STAGE_15_PICTURES = {
   theoryChordIV: (
     <Scene guide="sol" pose="encourage">
-      <StaffCard edges={SIDE_CARD} left="C3+F3+A3:2" beats={2} />
+      <StaffCard
+        edges={SIDE_CARD}
+        left="C3+F3+A3:2"
+        beats={2}
+        showsNames={false}
+      />
+      <NameTag note="F3" at={{x: 217, y: 38}} size={22} />
       <Keys
         edges={SIDE_KEYS}
         range="B2 B3"
@@ -39,7 +45,7 @@ export const STAGE_15_PICTURES = {
       <NameTag note="F3" at={{x: 400, y: 86}} size={20} />
       <NameTag note="G3" suffix="7" at={{x: 446, y: 196}} size={20} />
       <Arrow from={{x: 250, y: 84}} to={{x: 334, y: 46}} rise={12} />
-      <Arrow from={{x: 492, y: 66}} to={{x: 524, y: 120}} rise={14} />
+      <Arrow from={{x: 490, y: 72}} to={{x: 512, y: 122}} rise={12} />
       <Arrow from={{x: 372, y: 198}} to={{x: 272, y: 186}} rise={-14} />
       <Sprite
         name="theory/boat"

@@ -18,17 +18,42 @@ export const STAGE_16_PICTURES = {
         edges={[190, 78, 520, 160]}
         range="B3 C5"
         lit="D4 E4 F4"
-        right="F4 D4 E4 (F4) (G4)"
-        showsHeads={false}>
+        showsHeads={false}
+        isFrontCovered>
         {key => (
           <>
-            <Sprite name="theory/tunnel" at={key('D#4', 40)} width={104} />
-            <Arrow from={key('C4', 54, -6)} to={key('F4', 54, 4)} />
+            <Sprite name="theory/tunnel" at={key('D#4', 36)} width={104} />
+            <Arrow from={key('C4', 50, -6)} to={key('F4', 50, 14)} />
             <FingerNumber
               finger={1}
               hand="right"
-              at={key('C4', 54, -18)}
+              at={key('C4', 50, -18)}
               size={26}
+              color="fa"
+            />
+            <Sprite
+              name="theory/thumbUnder"
+              at={{x: 340, y: 165}}
+              width={220}
+            />
+            <FingerNumber
+              finger={2}
+              hand="right"
+              at={key('D4', 114)}
+              size={26}
+            />
+            <FingerNumber
+              finger={3}
+              hand="right"
+              at={key('E4', 110)}
+              size={26}
+            />
+            <FingerNumber
+              finger={1}
+              hand="right"
+              at={key('F4', 142)}
+              size={30}
+              color="fa"
             />
           </>
         )}
@@ -41,21 +66,40 @@ export const STAGE_16_PICTURES = {
         edges={[190, 78, 520, 160]}
         range="C4 D5"
         lit="E4 F4"
-        right="F4 (G4) E4 (A4) (B4)"
-        showsHeads={false}>
+        showsHeads={false}
+        isFrontCovered>
         {key => (
           <>
-            <Sprite name="theory/bridge" at={key('F4', 50)} width={110} />
+            <Sprite name="theory/bridge" at={key('F4', 48)} width={110} />
             <Arrow
               from={key('A4', 44, -12)}
-              to={key('E4', 30, -16)}
-              rise={22}
+              to={key('E4', 36, -22)}
+              rise={26}
             />
             <FingerNumber
               finger={3}
               hand="right"
               at={key('A4', 54)}
               size={26}
+              color="mi"
+            />
+            <Sprite
+              name="theory/fingerOver"
+              at={{x: 340, y: 165}}
+              width={220}
+            />
+            <FingerNumber
+              finger={1}
+              hand="right"
+              at={key('F4', 116)}
+              size={26}
+            />
+            <FingerNumber
+              finger={3}
+              hand="right"
+              at={key('E4', 142)}
+              size={30}
+              color="mi"
             />
           </>
         )}
@@ -65,7 +109,8 @@ export const STAGE_16_PICTURES = {
   theoryScaleOverChords: (
     <Scene guide="la" pose="sing">
       <StaffCard
-        edges={[140, 14, 558, 222]}
+        edges={[140, 10, 558, 226]}
+        staffEdges={[140, 34, 558, 226]}
         right="C4:1 D4:1 E4:1 F4:1 | G4:1 A4:1 B4:1 C5:1"
         left="C3+E3+G3:4 | C3+E3+G3:4"
         showsNames={false}>
@@ -76,16 +121,16 @@ export const STAGE_16_PICTURES = {
                 key={index}
                 finger={finger}
                 hand="right"
-                at={{x: note(index < 4 ? index + 3 : index + 6).x, y: 32}}
+                at={{x: note(index < 4 ? index + 3 : index + 6).x, y: 28}}
                 size={22}
               />
             ))}
             {[1, 8].map(index => (
               <Sprite
                 key={index}
-                name="scenery/laMotif"
-                at={note(index, 70)}
-                width={60}
+                name="theory/mountainSun"
+                at={note(index, 68)}
+                width={92}
               />
             ))}
           </>

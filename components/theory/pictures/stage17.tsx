@@ -12,39 +12,34 @@ export const STAGE_17_PICTURES = {
   theoryKeySignature: (
     <Scene guide="la">
       <StaffCard
-        edges={[146, 8, 400, 228]}
+        edges={[146, 10, 400, 226]}
+        staffEdges={[146, 56, 400, 226]}
         right="G4:1 F#4:1 F#5:1"
         beats={3}
         keySignature={1}>
         {(note, staff) => (
           <>
-            <Highlight from={staff(3.3, -1.7)} to={staff(5, 1.7)} />
-            <Sprite name="theory/gate" at={staff(4.15, -0.3)} width={66} />
+            <Sprite name="theory/gate" at={staff(4.15, -3.6)} width={44} />
+            <Highlight from={staff(3.3, -1.7)} to={staff(5, 1.7)} color="fa" />
+            <Arrow from={staff(5.4, -1.6)} to={note(2, -10, -16)} rise={16} />
             {[1, 2].map(index => (
-              <Sprite
+              <Highlight
                 key={index}
-                name="props/glow"
-                at={note(index)}
-                width={56}
+                from={note(index, -15, -13)}
+                to={note(index, 15, 13)}
+                color="fa"
               />
             ))}
           </>
         )}
       </StaffCard>
       <Keys
-        edges={[416, 96, 556, 206]}
-        range="E4 G4"
+        edges={[416, 100, 556, 210]}
+        range="F4 B4"
         lit="F#4"
         showsHeads={false}>
         {key => (
-          <>
-            <Arrow from={key('F4', 82, -16)} to={key('F#4', 82)} rise={18} />
-            <Sprite
-              name="characters/fa-head"
-              at={key('F#4', 34, -14)}
-              width={46}
-            />
-          </>
+          <Sprite name="characters/fa-head" at={key('F#4', 68)} width={56} />
         )}
       </Keys>
     </Scene>
@@ -72,6 +67,7 @@ export const STAGE_17_PICTURES = {
         edges={SIDE_CARD}
         left="G3+C4+E4:2"
         beats={2}
+        showsNames={false}
         keySignature={1}
       />
       <Keys

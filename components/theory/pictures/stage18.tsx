@@ -1,5 +1,6 @@
 import {Arrow} from '../parts/Arrow';
 import {SIDE_CARD, SIDE_KEYS} from '../parts/canvas';
+import {FingerNumber} from '../parts/hands';
 import {Keys} from '../parts/Keys';
 import {LEFT_HAND, RIGHT_HAND} from '../parts/positions';
 import {ScalePath} from '../parts/ScalePath';
@@ -39,7 +40,12 @@ export const STAGE_18_PICTURES = {
   ),
   theoryGSharp: (
     <Scene guide="la">
-      <StaffCard edges={SIDE_CARD} left="G#3+D4+E4:2" beats={2} />
+      <StaffCard
+        edges={SIDE_CARD}
+        left="G#3+D4+E4:2"
+        beats={2}
+        showsNames={false}
+      />
       <Keys
         edges={SIDE_KEYS}
         range="F3 F4"
@@ -49,13 +55,14 @@ export const STAGE_18_PICTURES = {
           <>
             <Sprite
               name="characters/la-head"
-              at={key('A3', 30, 12)}
+              at={key('A3', 31, 14)}
               width={38}
             />
-            <Arrow
-              from={key('G#3', 46, -14)}
-              to={key('A3', 22, -10)}
-              rise={8}
+            <Sprite
+              name="characters/sol-head"
+              at={key('G#3', 31, -18)}
+              width={36}
+              route={[key('G#3', 31, -2)]}
             />
           </>
         )}
@@ -64,7 +71,12 @@ export const STAGE_18_PICTURES = {
   ),
   theoryMinorChordIV: (
     <Scene guide="la" pose="wave">
-      <StaffCard edges={SIDE_CARD} left="A3+D4+F4:2" beats={2} />
+      <StaffCard
+        edges={SIDE_CARD}
+        left="A3+D4+F4:2"
+        beats={2}
+        showsNames={false}
+      />
       <Keys
         edges={SIDE_KEYS}
         range="G3 G4"
@@ -76,19 +88,36 @@ export const STAGE_18_PICTURES = {
   ),
   theoryMinorScale: (
     <Scene guide="la" pose="sing">
-      <Sprite name="theory/mountainMist" at={{x: 210, y: 56}} width={160} />
+      <Sprite name="theory/mountainMist" at={{x: 194, y: 38}} width={110} />
       <ScalePath notes="A4 B4 C5 D5 E5 F5 G5 A5" />
     </Scene>
   ),
   theoryDSharp: (
     <Scene guide="la" pose="encourage">
       <StaffCard edges={SIDE_CARD} right="E5:1 D#5:1" beats={2} />
-      <Keys
-        edges={SIDE_KEYS}
-        range="G4 F5"
-        lit="D#5 E5"
-        right="A4 B4 C5 D#5 E5"
-      />
+      <Keys edges={[312, 66, 554, 220]} range="C5 F5" lit="D#5 E5">
+        {key => (
+          <>
+            <FingerNumber
+              finger={4}
+              hand="right"
+              at={key('D#5', 122)}
+              size={30}
+            />
+            <FingerNumber
+              finger={5}
+              hand="right"
+              at={key('E5', 164)}
+              size={30}
+            />
+            <Sprite
+              name="characters/re-head"
+              at={key('D#5', 42, -12)}
+              width={42}
+            />
+          </>
+        )}
+      </Keys>
     </Scene>
   ),
 };

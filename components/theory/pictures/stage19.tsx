@@ -81,7 +81,7 @@ export const STAGE_19_PICTURES = {
           <>
             <Highlight
               from={note(1, -18, -12)}
-              to={note(1, 190, 12)}
+              to={{x: 526, y: note(1).y + 12}}
               color="sol"
             />
             <Sprite name="theory/moon" at={note(1, 96, -8)} width={78} />

@@ -1,5 +1,4 @@
 import {Fragment} from 'react';
-import {getItemAt} from '../../../domain/getItemAt';
 import {Arrow} from '../parts/Arrow';
 import {Card} from '../parts/Card';
 import {FingerNumber} from '../parts/hands';
@@ -15,38 +14,52 @@ export const STAGE_21_PICTURES = {
         left="C3:1 G3:1 E3:1 G3:1"
         showsNames={false}>
         {note => {
-          const stops = [86, 28, 58, 28].map((y, index) => ({
-            x: note(index).x,
+          const locateStop = (index: number, y: number, offsetX = 0) => ({
+            x: note(index).x + offsetX,
             y,
-          }));
+          });
           return (
             <>
-              <Arrow
-                from={{x: note(0).x + 14, y: 74}}
-                to={{x: note(1).x - 16, y: 40}}
+              <Arrow from={locateStop(0, 78, 14)} to={locateStop(1, 40, -16)} />
+              <Arrow from={locateStop(1, 34, 18)} to={locateStop(2, 50, -18)} />
+              <Arrow from={locateStop(2, 50, 18)} to={locateStop(3, 34, -18)} />
+              <FingerNumber
+                finger={5}
+                hand="left"
+                at={locateStop(0, 90)}
+                size={28}
+                color="do"
               />
-              <Arrow
-                from={{x: note(1).x + 18, y: 36}}
-                to={{x: note(2).x - 18, y: 52}}
+              <FingerNumber
+                finger={1}
+                hand="left"
+                at={locateStop(1, 26)}
+                size={28}
+                color="sol"
               />
-              <Arrow
-                from={{x: note(2).x + 18, y: 52}}
-                to={{x: note(3).x - 18, y: 36}}
+              <FingerNumber
+                finger={3}
+                hand="left"
+                at={locateStop(2, 58)}
+                size={28}
+                color="mi"
               />
-              {([5, 1, 3, 1] as const).map((finger, index) => (
-                <FingerNumber
-                  key={index}
-                  finger={finger}
-                  hand="left"
-                  at={getItemAt(stops, index)}
-                  size={26}
-                />
-              ))}
+              <FingerNumber
+                finger={1}
+                hand="left"
+                at={locateStop(3, 26)}
+                size={28}
+                color="sol"
+              />
               <Sprite
                 name="theory/firefly"
-                at={{x: note(0).x - 36, y: 80}}
+                at={locateStop(0, 84, -40)}
                 width={54}
-                route={stops.slice(1).map(({x, y}) => ({x, y: y + 32}))}
+                route={[
+                  locateStop(1, 60),
+                  locateStop(2, 92),
+                  locateStop(3, 60),
+                ]}
               />
             </>
           );
@@ -56,34 +69,31 @@ export const STAGE_21_PICTURES = {
   ),
   theoryFourPatterns: (
     <Scene guide="si" pose="cheer">
-      {(
-        [
-          ['C3+E3+G3:4', 4, 'theory/frogStack', 30],
-          ['C3:1 E3:1 G3:2', 4, 'theory/starMi', 44],
-          ['C3:1 E3+G3:1 E3+G3:1', 3, 'theory/moon', 52],
-          ['C3:1 G3:1 E3:1 G3:1', 4, 'theory/firefly', 52],
-        ] as const
-      ).map(([notes, beats, picture, width], index) => {
-        const left = 140 + (index % 2) * 213;
-        const top = 16 + Math.floor(index / 2) * 114;
-        return (
-          <StaffCard
-            key={notes}
-            edges={[left, top, left + 205, top + 98]}
-            staffEdges={[left, top + 14, left + 205, top + 98]}
-            left={notes}
-            beats={beats}
-            showsNames={false}>
-            {() => (
-              <Sprite
-                name={picture}
-                at={{x: left + 102, y: top + 8}}
-                width={width}
-              />
-            )}
-          </StaffCard>
-        );
-      })}
+      <StaffCard
+        edges={[140, 16, 345, 114]}
+        left="C3+E3+G3:4"
+        showsNames={false}
+      />
+      <Sprite name="theory/frogStack" at={{x: 278, y: 60}} width={50} />
+      <StaffCard
+        edges={[353, 16, 558, 114]}
+        left="C3:1 E3:1 G3:2"
+        showsNames={false}
+      />
+      <Sprite name="theory/starMi" at={{x: 530, y: 24}} width={42} />
+      <StaffCard
+        edges={[140, 130, 345, 228]}
+        left="C3:1 E3+G3:1 E3+G3:1"
+        beats={3}
+        showsNames={false}
+      />
+      <Sprite name="theory/moon" at={{x: 332, y: 132}} width={44} />
+      <StaffCard
+        edges={[353, 130, 558, 228]}
+        left="C3:1 G3:1 E3:1 G3:1"
+        showsNames={false}
+      />
+      <Sprite name="theory/firefly" at={{x: 540, y: 126}} width={48} />
     </Scene>
   ),
   theoryConcert: (
