@@ -21,7 +21,7 @@ import {PlayingHand, type Fingertip} from './PlayingHand';
 import {Sprite} from './Sprite';
 
 /** Returns the point at canvas height `y` on the centre line of the key `note`, moved by `offsetX`. */
-export type KeyLocator = (note: string, y: number, offsetX?: number) => Point;
+type KeyLocator = (note: string, y: number, offsetX?: number) => Point;
 
 interface KeysProps {
   readonly edges: Edges;
@@ -110,9 +110,7 @@ export function Keys({
   const renderLabel = (note: string, index: number) => {
     const size = Math.min(keyWidth * 0.43, MAXIMUM_NAME_SIZE);
     const whiteKeyY = isFrontCovered ? box.top - 2 : box.bottom - size * 1.25;
-    const y = findKey(keys, note).isBlack
-      ? box.top + size * (isFrontCovered ? 0.8 : 1.25)
-      : whiteKeyY;
+    const y = findKey(keys, note).isBlack ? box.top + size / 2 : whiteKeyY;
     const finger = leftFingers?.[index];
     if (finger) {
       return (
@@ -132,7 +130,7 @@ export function Keys({
 
   const renderHead = (note: string) => {
     const size = Math.min(keyWidth * 1.12, MAXIMUM_HEAD_SIZE);
-    const y = box.top - size * (isFrontCovered ? 0.66 : 0.54);
+    const y = box.top - size * (isFrontCovered ? 0.75 : 0.54);
     const name =
       `characters/${getPitchCharacter(parsePitch(note))}-head` as const;
     return (

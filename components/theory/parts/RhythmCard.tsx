@@ -22,7 +22,7 @@ import {parseExample, type ExampleNotation} from './parseExample';
 import {Sprite} from './Sprite';
 
 /** Returns the point on the duration bars at a time in beats, moved by `offsetY`. */
-export type BeatLocator = (beat: number, offsetY?: number) => Point;
+type BeatLocator = (beat: number, offsetY?: number) => Point;
 
 interface RhythmCardProps extends Pick<
   ExampleNotation,

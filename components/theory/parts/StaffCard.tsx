@@ -17,7 +17,7 @@ import {Card} from './Card';
 import {parseExample, type ExampleNotation} from './parseExample';
 
 /** Returns the centre of a notehead, moved by the offsets. Notes are indexed by time, then from low to high. */
-export type NoteLocator = (
+type NoteLocator = (
   noteIndex: number,
   offsetX?: number,
   offsetY?: number,
