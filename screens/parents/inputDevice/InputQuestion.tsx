@@ -1,0 +1,100 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/art/Icon';
+import {Avatar} from '../../../components/Avatar';
+import {Button} from '../../../components/buttons/Button';
+import {useLayout} from '../../../components/layout/LayoutContext';
+import {
+  COLORS,
+  RADII,
+  SPACING,
+  TEAL,
+  TOUCH_TARGETS,
+} from '../../../config/theme';
+import type {Profile} from '../../../domain/profile';
+
+interface InputQuestionProps {
+  profiles: readonly Profile[];
+  profile: Profile;
+  isWelcome: boolean;
+  onSelectProfile(profileId: string): void;
+}
+
+/** Says whose preference is being chosen. With several children, it lists each one's preference. */
+export function InputQuestion({
+  profiles,
+  profile,
+  isWelcome,
+  onSelectProfile,
+}: InputQuestionProps) {
+  const {t} = useTranslation();
+  const {scale} = useLayout();
+  if (isWelcome) {
+    return (
+      <View>
+        <AppText role="heading" variant="heading" align="center">
+          {t('inputDevice.welcome', {name: profile.name})}
+        </AppText>
+        <AppText
+          variant="paragraph"
+          color={COLORS.textSecondary}
+          align="center">
+          {t('inputDevice.welcomeHint')}
+        </AppText>
+      </View>
+    );
+  }
+  if (profiles.length === 1) {
+    return (
+      <View style={styles.row}>
+        <Avatar characterKey={profile.avatarCharacter} size={32 * scale} />
+        <AppText role="heading" variant="button" style={styles.flexible}>
+          {t('inputDevice.question', {name: profile.name})}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View role="radiogroup" style={styles.row}>
+      {profiles.map(({id, name, avatarCharacter, inputPreference}) => {
+        const isSelected = id === profile.id;
+        const preference = t(`inputDevice.choices.${inputPreference}.title`);
+        return (
+          <Button
+            key={id}
+            role="radio"
+            isChecked={isSelected}
+            label={`${name}: ${preference}`}
+            onPress={() => onSelectProfile(id)}
+            radius={RADII.tile}
+            hasBorder
+            faceColor={isSelected ? TEAL.light : COLORS.white}
+            edgeColor={isSelected ? TEAL.strong : COLORS.border}
+            style={styles.flexible}
+            faceStyle={[
+              styles.face,
+              {minHeight: TOUCH_TARGETS.parent * scale},
+            ]}>
+            <Avatar characterKey={avatarCharacter} size={34 * scale} />
+            <View style={styles.flexible}>
+              <AppText numberOfLines={1}>{name}</AppText>
+              <AppText variant="caption" color={COLORS.textSecondary}>
+                {preference}
+              </AppText>
+            </View>
+            {isSelected && (
+              <Icon name="check" size={16 * scale} color={TEAL.dark} />
+            )}
+          </Button>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  flexible: {flex: 1},
+  face: {flexDirection: 'row', gap: 6, paddingHorizontal: 6},
+});

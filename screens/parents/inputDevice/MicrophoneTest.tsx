@@ -1,0 +1,109 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextButton} from '../../../components/buttons/TextButton';
+import {estimateOffsetCents, gradeTuning} from '../../../domain/tuning';
+import {useServices} from '../../../services/ServicesContext';
+import {useAppStore} from '../../../store/AppStoreContext';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
+import {useLifecycleListener} from '../../hooks/useLifecycleListener';
+import {Notice} from '../Notice';
+import {ListeningSection} from './ListeningSection';
+import {NoteReadout} from './NoteReadout';
+import {ButtonRow, Footnote, Section, SectionText} from './Section';
+import {TuningTest} from './TuningTest';
+import {usePitchListener} from './usePitchListener';
+
+/** The word on tuning follows the median of this many notes. */
+const GRADED_PITCH_COUNT = 5;
+
+/** Captures while the screen is focused and the app is in the foreground. */
+function useCapture(tuningOffsetCents: number) {
+  const {mic} = useServices().inputs;
+  const [isInBackground, setIsInBackground] = useState(false);
+  useLifecycleListener(state => setIsInBackground(state === 'background'));
+  useFocusEffect(
+    useCallback(() => {
+      if (isInBackground) {
+        return undefined;
+      }
+      mic.setExpectedNotes([]);
+      return mic.startListening(tuningOffsetCents);
+    }, [isInBackground, mic, tuningOffsetCents]),
+  );
+}
+
+function ReadoutSection({storedOffsetCents}: {storedOffsetCents: number}) {
+  const {t} = useTranslation();
+  const [pitches, setPitches] = useState<readonly number[]>([]);
+  usePitchListener(pitch =>
+    setPitches(earlierPitches =>
+      [...earlierPitches, pitch].slice(-GRADED_PITCH_COUNT),
+    ),
+  );
+  const grade = gradeTuning(estimateOffsetCents(pitches, storedOffsetCents));
+  return (
+    <ListeningSection title={t('inputDevice.mic.test')}>
+      <NoteReadout
+        kind="mic"
+        remark={
+          pitches.length > 0
+            ? t(`inputDevice.tuning.grades.${grade}`)
+            : undefined
+        }
+      />
+      <Footnote icon="shield" text={t('inputDevice.mic.privacy')} />
+    </ListeningSection>
+  );
+}
+
+export function MicrophoneTest() {
+  const {t} = useTranslation();
+  const offsetCents = useAppStore(state => state.settings.tuningOffsetCents);
+  const updateSettings = useAppStore(state => state.updateSettings);
+  const [isTuning, setIsTuning] = useState(false);
+  const saveOffset = (tuningOffsetCents: number) =>
+    updateSettings({tuningOffsetCents});
+  useCapture(offsetCents);
+  useKeepAwake();
+
+  if (isTuning) {
+    return (
+      <TuningTest onMeasure={saveOffset} onClose={() => setIsTuning(false)} />
+    );
+  }
+  return (
+    <>
+      <ReadoutSection storedOffsetCents={offsetCents} />
+      <Section icon="ear" title={t('inputDevice.tuning.title')}>
+        <SectionText>{t('inputDevice.tuning.hint')}</SectionText>
+        {offsetCents !== 0 && (
+          <Notice
+            tone="info"
+            icon="check"
+            text={t(
+              offsetCents < 0
+                ? 'inputDevice.tuning.storedFlat'
+                : 'inputDevice.tuning.storedSharp',
+              {percent: Math.abs(offsetCents)},
+            )}
+          />
+        )}
+        <ButtonRow>
+          <TextButton
+            label={t('inputDevice.tuning.start')}
+            onPress={() => setIsTuning(true)}
+          />
+          {offsetCents !== 0 && (
+            <TextButton
+              tone="secondary"
+              label={t('inputDevice.tuning.reset')}
+              onPress={() => saveOffset(0)}
+            />
+          )}
+        </ButtonRow>
+        <Footnote icon="lightbulb" text={t('inputDevice.mic.placement')} />
+      </Section>
+    </>
+  );
+}
