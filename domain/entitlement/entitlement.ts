@@ -1,5 +1,11 @@
 export const PRODUCT_TYPES = ['monthly', 'yearly', 'lifetime'] as const;
 export type ProductType = (typeof PRODUCT_TYPES)[number];
+export type SubscriptionType = Exclude<ProductType, 'lifetime'>;
+
+export const TRIAL_DAY_COUNT = 7;
+
+/** For queries only: a purchase or a restore waits for the parent in the store's own sheet. */
+export const QUERY_TIMEOUT_MS = 15_000;
 
 export interface Entitlement {
   readonly active: boolean;
@@ -13,3 +19,9 @@ export const NO_ENTITLEMENT: Entitlement = {
   productType: 'none',
   expiresAt: null,
 };
+
+export function isSubscription(
+  productType: Entitlement['productType'],
+): productType is SubscriptionType {
+  return productType === 'monthly' || productType === 'yearly';
+}

@@ -1,6 +1,13 @@
-import {NO_ENTITLEMENT, type Entitlement} from './entitlement';
+import {
+  isSubscription,
+  NO_ENTITLEMENT,
+  type Entitlement,
+  type SubscriptionType,
+} from './entitlement';
 
-export const OFFLINE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+export const OFFLINE_GRACE_DAY_COUNT = 7;
+export const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAY_COUNT * DAY_MS;
 
 /** All times are epoch milliseconds. */
 export interface EntitlementCache extends Entitlement {
@@ -12,7 +19,12 @@ export interface EntitlementCache extends Entitlement {
   readonly observedAt: number;
   /** Distinguishes a lapsed plan from one that was never bought. */
   readonly wasEverActive: boolean;
+  /** Kept after a lapse or a lifetime purchase, when the store may still be billing for it. */
+  readonly latestSubscription?: SubscriptionType;
 }
+
+/** 'unverified' is a subscription that no store has confirmed within `OFFLINE_GRACE_MS`. */
+export type PlanStatus = 'free' | 'active' | 'unverified' | 'lapsed';
 
 export const EMPTY_ENTITLEMENT_CACHE: EntitlementCache = {
   ...NO_ENTITLEMENT,
@@ -27,22 +39,34 @@ export function applyStoreAnswer(
   entitlement: Entitlement,
   now: number,
 ): EntitlementCache {
-  const wasEverActive = cache.wasEverActive || entitlement.active;
+  const {active, productType} = entitlement;
   return {
     ...entitlement,
     checkedAt: now,
     uncheckedMs: 0,
     observedAt: now,
-    wasEverActive,
+    wasEverActive: cache.wasEverActive || active,
+    latestSubscription: isSubscription(productType)
+      ? productType
+      : cache.latestSubscription,
   };
 }
 
+/**
+ * `monotonicElapsedMs` is the app's running time since `cache.observedAt`. It counts even
+ * when the wall clock was set back in that interval.
+ */
 export function observeClock(
   cache: EntitlementCache,
   now: number,
+  monotonicElapsedMs = 0,
 ): EntitlementCache {
-  const uncheckedMs = cache.uncheckedMs + Math.max(0, now - cache.observedAt);
-  return {...cache, uncheckedMs, observedAt: now};
+  const elapsedMs = Math.max(monotonicElapsedMs, now - cache.observedAt);
+  return {
+    ...cache,
+    uncheckedMs: cache.uncheckedMs + elapsedMs,
+    observedAt: now,
+  };
 }
 
 /** Ignores `expiresAt`: offline, a subscription may have renewed without the app hearing of it. */
@@ -50,5 +74,20 @@ export function isPlanActive(cache: EntitlementCache): boolean {
   return (
     cache.active &&
     (cache.productType === 'lifetime' || cache.uncheckedMs <= OFFLINE_GRACE_MS)
+  );
+}
+
+export function getPlanStatus(cache: EntitlementCache): PlanStatus {
+  if (cache.active) {
+    return isPlanActive(cache) ? 'active' : 'unverified';
+  }
+  return cache.wasEverActive ? 'lapsed' : 'free';
+}
+
+/** Rounds up, so an active subscription's last hours count as one day. */
+export function countRemainingOfflineDays(cache: EntitlementCache): number {
+  return Math.max(
+    0,
+    Math.ceil((OFFLINE_GRACE_MS - cache.uncheckedMs) / DAY_MS),
   );
 }

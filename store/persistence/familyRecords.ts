@@ -64,6 +64,7 @@ export const ENTITLEMENT_RECORD: RecordDefinition<EntitlementCache> = {
     uncheckedMs: v.number(),
     observedAt: v.number(),
     wasEverActive: v.boolean(),
+    latestSubscription: v.optional(v.picklist(['monthly', 'yearly'])),
   }),
 };
 
