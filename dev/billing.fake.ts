@@ -48,7 +48,7 @@ export function createFakeBilling(ownedProduct: ProductType | 'none' = 'none') {
   const managedProducts: ProductType[] = [];
   let entitlement = createEntitlement(ownedProduct);
   const switches: FakeBillingSwitches = {
-    isTrialEligible: true,
+    isTrialEligible: ownedProduct === 'none',
     delayMs: 0,
     isOffline: false,
     isRefusing: false,
@@ -93,6 +93,7 @@ export function createFakeBilling(ownedProduct: ProductType | 'none' = 'none') {
       }
       entitlement = createEntitlement(productType);
       switches.isTrialEligible = false;
+      switches.needsRestore = false;
       return entitlement;
     },
     async restore() {
@@ -101,8 +102,10 @@ export function createFakeBilling(ownedProduct: ProductType | 'none' = 'none') {
       return entitlement;
     },
     async currentEntitlement() {
+      // Read before the delay: a slow answer describes the account as it was when asked.
+      const answer = switches.needsRestore ? NO_ENTITLEMENT : entitlement;
       await reachStore();
-      return switches.needsRestore ? NO_ENTITLEMENT : entitlement;
+      return answer;
     },
     subscribe: changes.subscribe,
     async openSubscriptionManagement(productType) {

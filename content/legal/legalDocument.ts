@@ -1,0 +1,12 @@
+import type {LocalizedText} from '../../domain/language';
+
+export interface LegalClause {
+  readonly heading: LocalizedText;
+  /** A plain string is the same in every language: a copyright line or a licence. */
+  readonly paragraphs: readonly (LocalizedText | string)[];
+}
+
+export interface LegalDocument {
+  readonly summary: LocalizedText;
+  readonly clauses: readonly LegalClause[];
+}
