@@ -1,5 +1,6 @@
 import {ErrorBoundary} from '../../components/ErrorBoundary';
 import {AppNavigator} from '../navigation/AppNavigator';
+import {usePeriodicEntitlementRefresh} from '../parents/plan/usePeriodicEntitlementRefresh';
 import {useReminderSchedule} from '../parents/reminders/useReminderSchedule';
 import {FaultBanner} from './FaultBanner';
 import {useAppLifecycle} from './useAppLifecycle';
@@ -9,6 +10,7 @@ import {useParentAreaTimeout} from './useParentAreaTimeout';
 export function AppShell() {
   useAppLifecycle();
   useParentAreaTimeout();
+  usePeriodicEntitlementRefresh();
   useReminderSchedule();
   return (
     <>
