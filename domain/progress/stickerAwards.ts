@@ -20,3 +20,22 @@ export function isStickerDue(
     (sticker.isFree || hasPlan)
   );
 }
+
+export function countEarnedStickers(
+  stickers: readonly Sticker[],
+  lessons: ProgressById,
+): number {
+  return stickers.filter(sticker => isStickerEarned(sticker, lessons)).length;
+}
+
+/** Of stickers that were awarded together, returns the last in `stickers`. */
+export function findNewestSticker(
+  stickers: readonly Sticker[],
+  lessons: ProgressById,
+): Sticker | undefined {
+  const getAwardTime = (sticker: Sticker) =>
+    lessons[sticker.unlockLessonId]?.stickerAwardedAt ?? 0;
+  const earned = stickers.filter(sticker => isStickerEarned(sticker, lessons));
+  const newestTime = Math.max(...earned.map(getAwardTime));
+  return earned.filter(sticker => getAwardTime(sticker) === newestTime).at(-1);
+}

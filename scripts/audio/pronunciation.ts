@@ -31,6 +31,7 @@ const ENGLISH_PHRASES: Spellings = {
   'Trong Com': 'chong kerm',
   'Fur Elise': 'fur eleeze',
   Sakura: 'sah koo rah',
+  Stargazer: 'star gayzer',
   MIDI: 'middy',
   "Do's": 'Doze',
 };

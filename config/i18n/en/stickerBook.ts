@@ -1,1 +1,4 @@
-export const stickerBook = {};
+export const stickerBook = {
+  earnedCount: '{{earnedCount}} of {{stickerCount}} stickers',
+  unearned: 'Hidden sticker, from lesson {{lessonId}}',
+};
