@@ -30,26 +30,21 @@ const EDGE_COLORS: Record<SongStatus, string> = {
   open: TEAL.base,
   paidLocked: COLORS.disabledEdge,
 };
-const DIFFICULTY_COLORS: Record<SongDifficulty, string> = {
-  1: PALETTES.fa.dark,
-  2: PALETTES.re.dark,
-  3: PALETTES.si.dark,
+const DIFFICULTY_STYLES = {
+  easy: {noteCount: 1, color: PALETTES.fa.dark},
+  medium: {noteCount: 2, color: PALETTES.re.dark},
+  hard: {noteCount: 3, color: PALETTES.si.dark},
 };
 /** In design points. Holds a title and an origin of three lines together. */
 const TEXT_HEIGHT = 66;
 
-/** One to three notes. */
 function DifficultyMark({difficulty}: {difficulty: SongDifficulty}) {
   const {scale} = useLayout();
+  const {noteCount, color} = DIFFICULTY_STYLES[difficulty];
   return (
     <View style={[styles.mark, styles.difficulty]}>
-      {Array.from({length: difficulty}, (_, index) => (
-        <Icon
-          key={index}
-          name="noteSingle"
-          size={16 * scale}
-          color={DIFFICULTY_COLORS[difficulty]}
-        />
+      {Array.from({length: noteCount}, (_, index) => (
+        <Icon key={index} name="noteSingle" size={16 * scale} color={color} />
       ))}
     </View>
   );

@@ -17,6 +17,14 @@ export interface SongGridLayout {
   readonly visibleRowCount: number;
 }
 
+function getColumnCount(isPortrait: boolean, scale: number): number {
+  if (isPortrait) {
+    return 3;
+  }
+  const isTablet = scale > 1;
+  return isTablet ? 5 : 4;
+}
+
 export function calculateSongGridLayout({
   height,
   insets,
@@ -24,7 +32,7 @@ export function calculateSongGridLayout({
   scale,
   isPortrait,
 }: Layout): SongGridLayout {
-  const columnCount = isPortrait ? 3 : 4;
+  const columnCount = getColumnCount(isPortrait, scale);
   const gap = SPACING.md * scale;
   const tileWidth = (contentWidth - gap * (columnCount - 1)) / columnCount;
   const viewportHeight = height - insets.top - HEADER_HEIGHT * scale - gap;

@@ -4,5 +4,5 @@ export const songs: typeof english = {
   title: 'Bài hát',
   more: 'Xem thêm bài hát',
   playedCount: 'Đã đàn {{passedCount}} trên {{songCount}} bài hát',
-  difficulty: {1: 'dễ', 2: 'vừa', 3: 'khó'},
+  difficulty: {easy: 'dễ', medium: 'vừa', hard: 'khó'},
 };
