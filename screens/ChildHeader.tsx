@@ -3,10 +3,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeaderButton} from '../components/buttons/HeaderButton';
 import {Header} from '../components/Header';
+import type {TextVariant} from '../config/theme';
 
 interface ChildHeaderProps {
   color: string;
   title: string;
+  titleVariant?: TextVariant;
   isTitleCentered?: boolean;
   onHearAgain(): void;
   /** Shown before the hear-again button. */

@@ -140,6 +140,11 @@ export async function playPiece(device: TestDevice, piece: Piece) {
     device,
     piece.notes.map(note => note.midi),
   );
+  await waitForResult();
+}
+
+/** Waits while the last note of a piece rings, until the next screen takes touches. */
+export async function waitForResult() {
   await advanceTime(1000);
   await advanceTime(DOUBLE_TAP_WINDOW_MS);
 }

@@ -1,5 +1,5 @@
-import {PICTURES} from '../../assets/images';
-import {Picture, type PictureName} from './Picture';
+import {getPictureName} from './getPictureName';
+import {Picture} from './Picture';
 
 interface StickerPictureProps {
   readonly stickerId: number;
@@ -7,18 +7,13 @@ interface StickerPictureProps {
   readonly isSilhouette?: boolean;
 }
 
-function isPictureName(name: string): name is PictureName {
-  return name in PICTURES;
-}
-
 export function StickerPicture({
   stickerId,
   size,
   isSilhouette = false,
 }: StickerPictureProps) {
-  const name = `stickers/${stickerId}${isSilhouette ? '-silhouette' : ''}`;
-  if (!isPictureName(name)) {
-    throw new RangeError(`stickerId ${stickerId} has no picture`);
-  }
+  const name = getPictureName(
+    `stickers/${stickerId}${isSilhouette ? '-silhouette' : ''}`,
+  );
   return <Picture name={name} width={size} />;
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {COLORS, RADII, TOUCH_TARGETS} from '../../config/theme';
 import {Icon, type IconName} from '../art/Icon';
 import {useLayout} from '../layout/LayoutContext';
@@ -6,7 +6,7 @@ import {Button, type ButtonBaseProps} from './Button';
 
 interface RoundButtonProps extends ButtonBaseProps {
   /** An icon, or a picture of the caller's own. */
-  icon: IconName | Exclude<ReactNode, string>;
+  icon: IconName | ReactElement;
   iconColor?: string;
   edgeColor?: string;
   /** In design points. */

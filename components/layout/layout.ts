@@ -3,6 +3,7 @@ import type {EdgeInsets} from 'react-native-safe-area-context';
 const SMALLEST_PHONE_WIDTH = 667;
 /** The window at which a tablet starts to enlarge everything. */
 const UNSCALED_WINDOW = {width: 700, height: 430};
+const NARROW_CONTENT_WIDTH = 720;
 const MAX_SCALE = 1.5;
 const MARGINS = {phone: 12, tablet: 16, bottom: 8};
 
@@ -16,6 +17,8 @@ export interface Layout {
   /** Multiplier for sizes in design points: 1 on phones, more on tablets, less in narrow windows. */
   readonly scale: number;
   readonly isPortrait: boolean;
+  /** Whether the content is as tight, for its scale, as on the smallest phones. */
+  readonly isNarrow: boolean;
 }
 
 function calculateScale(width: number, height: number): number {
@@ -43,13 +46,15 @@ export function calculateLayout(
     right: Math.max(safeArea.right, sideMargin),
     bottom: Math.max(safeArea.bottom, MARGINS.bottom),
   };
+  const contentWidth = width - insets.left - insets.right;
   return {
     width,
     height,
     insets,
-    contentWidth: width - insets.left - insets.right,
+    contentWidth,
     contentHeight: height - insets.top - insets.bottom,
     scale,
     isPortrait: height > width,
+    isNarrow: contentWidth < NARROW_CONTENT_WIDTH * scale,
   };
 }

@@ -5,10 +5,11 @@ import {LABEL_FONT_SIZE, layOutLabels} from '../../domain/engraving/labels';
 import {translateBox} from '../../domain/engraving/shapes';
 import type {LabelRow} from '../../domain/engraving/staves';
 import {getPitchCharacter} from '../../domain/music/pitch';
+import type {StepMark} from '../../domain/play/timingVerdict';
 import {Picture} from '../art/Picture';
 import {getBoxStyle} from './boxStyle';
 import {NoteName} from './NoteName';
-import {StepMarkIcon, type StepMark} from './StepMarkIcon';
+import {StepMarkIcon} from './StepMarkIcon';
 import type {NoteNames} from './useNoteNames';
 
 interface ChordLabelProps {

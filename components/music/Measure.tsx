@@ -2,9 +2,9 @@ import {memo} from 'react';
 import type {FittedScore} from '../../domain/engraving/fitScore';
 import type {MeasureLayout} from '../../domain/engraving/layOutMeasure';
 import type {Hand} from '../../domain/music/piece';
+import type {StepMark} from '../../domain/play/timingVerdict';
 import {ChordLabel} from './ChordLabel';
 import {MeasureNotation} from './MeasureNotation';
-import type {StepMark} from './StepMarkIcon';
 import type {NoteNames} from './useNoteNames';
 
 interface MeasureProps {

@@ -13,14 +13,12 @@ import {
 } from '../../domain/engraving/scrolling';
 import type {Hand, Piece} from '../../domain/music/piece';
 import {getPitchCharacter} from '../../domain/music/pitch';
+import type {StepMark} from '../../domain/play/timingVerdict';
 import {Measure} from './Measure';
 import {Playhead} from './Playhead';
 import {ScoreFrame} from './ScoreFrame';
 import {ScrollingScore} from './ScrollingScore';
-import type {StepMark} from './StepMarkIcon';
 import {getLongestNameLength, useNoteNames} from './useNoteNames';
-
-export type {StepMark};
 
 interface StaffProps extends Size {
   /** Laid out once for each object, so the caller keeps its identity stable. */

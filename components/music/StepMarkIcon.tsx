@@ -1,9 +1,7 @@
 import type {ViewStyle} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {COLORS, PALETTES} from '../../config/theme';
-
-/** How a step was played against the beat. */
-export type StepMark = 'onTime' | 'early' | 'late' | 'missed';
+import type {StepMark} from '../../domain/play/timingVerdict';
 
 interface StepMarkIconProps {
   readonly mark: StepMark;

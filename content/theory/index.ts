@@ -7,7 +7,16 @@ export type TheoryImageKey = TheoryPageId;
 export interface NarratedTheoryPage extends TheoryPage {
   readonly imageKey: TheoryImageKey;
   readonly audioKey: TheoryPageId;
+  /** MIDI numbers of the chords that are played after the narration. */
+  readonly chords: readonly (readonly number[])[];
 }
+
+const CHORDS_BY_PAGE_ID: Partial<Record<TheoryPageId, number[][]>> = {
+  theoryMajorAndMinor: [
+    [60, 64, 67],
+    [57, 60, 64],
+  ],
+};
 
 function createPage(id: TheoryPageId): NarratedTheoryPage {
   return {
@@ -15,6 +24,7 @@ function createPage(id: TheoryPageId): NarratedTheoryPage {
     title: THEORY_TITLES[id],
     imageKey: id,
     audioKey: id,
+    chords: CHORDS_BY_PAGE_ID[id] ?? [],
   };
 }
 

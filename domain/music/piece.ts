@@ -63,3 +63,14 @@ export function selectHand(piece: Piece, hand: Hand): Piece {
     notes: piece.notes.filter(note => note.hand === hand),
   };
 }
+
+/** Returns the index of a whole `beat` in its measure, also before the piece starts: -1 is the last beat of 4/4. */
+export function getBeatInMeasure(
+  {beatsPerMeasure, pickupBeats}: Piece,
+  beat: number,
+): number {
+  return (
+    (((beat - pickupBeats) % beatsPerMeasure) + beatsPerMeasure) %
+    beatsPerMeasure
+  );
+}

@@ -7,7 +7,7 @@ export type PlayMode =
   | {readonly kind: 'standard'}
   | {readonly kind: 'hardPart'; readonly passage: BeatRange}
   | {readonly kind: 'oneHand'; readonly hand: Hand}
-  | {readonly kind: 'inTime'; readonly tempo: TempoChoice}
+  | {readonly kind: 'inTime'}
   | {readonly kind: 'reading'};
 
 export const STANDARD_MODE: PlayMode = {kind: 'standard'};

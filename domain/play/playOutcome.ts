@@ -1,5 +1,5 @@
 import type {BeatRange, Hand} from '../music/piece';
-import type {TempoChoice} from './playMode';
+import type {Badge} from '../progress/pieceProgress';
 import type {AttemptCounts, StarCount} from './scoring';
 
 export type TimingVerdict = 'steady' | 'rushing' | 'dragging' | 'uneven';
@@ -13,7 +13,6 @@ export interface StandardOutcome extends AttemptCounts {
 
 export interface TimedOutcome {
   readonly kind: 'inTime';
-  readonly tempo: TempoChoice;
   readonly verdict: TimingVerdict;
   readonly onTimeCount: number;
   readonly stepCount: number;
@@ -34,3 +33,18 @@ export interface OneHandOutcome extends AttemptCounts {
 /** What the Result screen shows. Practising a hard part has none: it leads to the whole piece. */
 export type PlayOutcome =
   StandardOutcome | TimedOutcome | ReadingOutcome | OneHandOutcome;
+
+export function getEarnedBadge(outcome: PlayOutcome): Badge | null {
+  if (outcome.kind === 'inTime' && outcome.verdict === 'steady') {
+    return 'rhythm';
+  }
+  return outcome.kind === 'reading' && outcome.earnsBadge ? 'reading' : null;
+}
+
+/** Whether the run reached what its mode asks for. One hand alone has no pass mark. */
+export function isSuccess(outcome: PlayOutcome): boolean {
+  if (outcome.kind === 'standard') {
+    return outcome.starCount > 0;
+  }
+  return outcome.kind === 'oneHand' || getEarnedBadge(outcome) !== null;
+}

@@ -4,23 +4,24 @@ import type {NarrationLineId} from '../../content/narration';
 import {useNarrator} from './useNarrator';
 
 /**
- * Speaks the lines whenever the screen gains focus or the lines change, and returns the
+ * Speaks the lines whenever the screen gains focus, the lines change or `isEnabled` turns true, and returns the
  * function for its hear-again button.
  */
 export function useSpokenPrompt(
   lineIds: readonly NarrationLineId[],
+  isEnabled = true,
 ): () => void {
   const narrator = useNarrator();
-  const isFocused = useIsFocused();
+  const isAudible = useIsFocused() && isEnabled;
   const speakPrompt = () => narrator.speak(lineIds);
   const handlePromptChange = useEffectEvent(speakPrompt);
   const promptKey = lineIds.join();
 
   useEffect(() => {
-    if (isFocused) {
+    if (isAudible) {
       handlePromptChange();
     }
-  }, [isFocused, promptKey]);
+  }, [isAudible, promptKey]);
 
   return speakPrompt;
 }

@@ -36,7 +36,7 @@ export function GoalRing({goalMinutes}: {goalMinutes: number}) {
           progress={Math.min(1, activeSeconds / (goalMinutes * 60))}
           animated={false}
           thickness={7 * scale}
-          strokeCap="round"
+          strokeCap={activeSeconds > 0 ? 'round' : 'butt'}
           borderWidth={0}
           color={color}
           unfilledColor={PINK.light}

@@ -14,9 +14,6 @@ import type {Profile} from '../../domain/profile';
 import type {AppNavigation} from '../navigation/routes';
 import {GoalRing} from './GoalRing';
 
-/** In design points: below it, the action cards stack their label under the icon. */
-const WIDE_BAR_WIDTH = 720;
-
 interface MapTopBarProps {
   profile: Profile;
   /** Set when no lesson is left to play. */
@@ -26,8 +23,7 @@ interface MapTopBarProps {
 export function MapTopBar({profile, suggestsSongs}: MapTopBarProps) {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const {insets, contentWidth, scale} = useLayout();
-  const isCompact = contentWidth < WIDE_BAR_WIDTH * scale;
+  const {insets, contentWidth, scale, isNarrow} = useLayout();
   return (
     <View
       style={[
@@ -55,7 +51,7 @@ export function MapTopBar({profile, suggestsSongs}: MapTopBarProps) {
           icon="songs"
           palette={PALETTES.sol}
           label={t('map.songs')}
-          isCompact={isCompact}
+          isCompact={isNarrow}
           onPress={() => navigation.navigate('Songs')}
         />
         {suggestsSongs && <PointingHand style={styles.songsHand} />}
@@ -64,14 +60,14 @@ export function MapTopBar({profile, suggestsSongs}: MapTopBarProps) {
         icon="games"
         palette={PALETTES.re}
         label={t('map.games')}
-        isCompact={isCompact}
+        isCompact={isNarrow}
         onPress={() => navigation.navigate('Games')}
       />
       <ActionCard
         icon="stickers"
         palette={PALETTES.si}
         label={t('map.stickers')}
-        isCompact={isCompact}
+        isCompact={isNarrow}
         onPress={() => navigation.navigate('StickerBook')}
       />
       <Button

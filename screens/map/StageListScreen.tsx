@@ -62,7 +62,7 @@ function getPromptLineIds(
 
 function LandBanner({land, lessons}: {land: Land; lessons: ProgressById}) {
   const {t} = useTranslation();
-  const {scale} = useLayout();
+  const {scale, isNarrow} = useLayout();
   const starCount = calculateSum(
     listLessonIds(land.id).map(lessonId => lessons[lessonId]?.bestStars ?? 0),
   );
@@ -70,7 +70,10 @@ function LandBanner({land, lessons}: {land: Land; lessons: ProgressById}) {
   return (
     <>
       <View style={styles.banner}>
-        <Picture name={`banners/${land.characterKey}`} width={100 * scale} />
+        <Picture
+          name={`banners/${land.characterKey}`}
+          width={(isNarrow ? 70 : 100) * scale}
+        />
         <View style={{marginBottom: -30 * scale, marginHorizontal: -8 * scale}}>
           <Character
             characterKey={land.characterKey}
@@ -93,7 +96,7 @@ function LandBanner({land, lessons}: {land: Land; lessons: ProgressById}) {
 function StageList({land}: {land: Land}) {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const {insets, contentHeight, scale} = useLayout();
+  const {insets, contentHeight, scale, isNarrow} = useLayout();
   const store = useAppStoreApi();
   const context = useAccessContext();
   const narrator = useNarrator();
@@ -143,6 +146,7 @@ function StageList({land}: {land: Land}) {
         <ChildHeader
           color={palette.strong}
           title={t(land.titleKey)}
+          titleVariant={isNarrow ? 'heading' : 'title'}
           onHearAgain={speakPrompt}>
           <LandBanner land={land} lessons={context.lessons} />
         </ChildHeader>

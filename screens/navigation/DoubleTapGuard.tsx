@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 export const DOUBLE_TAP_WINDOW_MS = 350;
 
 interface DoubleTapGuardProps {
-  /** Covers the screen, for a sheet. */
+  /** Covers the screen: around a sheet, or empty, over what a sheet has just uncovered. */
   isOverlay?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /**
@@ -46,6 +46,6 @@ export function DoubleTapGuard({
 
 const styles = StyleSheet.create({
   content: {flex: 1, overflow: 'hidden'},
-  overlay: {...StyleSheet.absoluteFill, zIndex: 2},
+  overlay: {...StyleSheet.absoluteFill, zIndex: 2, pointerEvents: 'box-none'},
   blocked: {pointerEvents: 'box-only'},
 });

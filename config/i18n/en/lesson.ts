@@ -1,1 +1,25 @@
-export const lesson = {};
+export const lesson = {
+  previousPage: 'Previous picture',
+  nextPage: 'Next picture',
+  pageNumber: 'Picture {{number}} of {{count}}',
+  listen: 'Listen',
+  listenSlowly: 'Listen slowly',
+  myTurn: 'My turn',
+  melodyOnly: 'Melody alone',
+  withLeftHand: 'With the left hand',
+  findKeyTitle: 'Find this key on your piano',
+  directions: {higher: 'Higher', lower: 'Lower', found: 'You found it!'},
+  skip: 'Skip',
+  progress: 'Progress',
+  cleanPasses: 'Clean passes: {{count}} of {{requiredCount}}',
+  getReady: 'Get ready!',
+  beat: 'Beat {{number}}',
+  modes: {
+    hardPart: 'Practise the hard part',
+    inTime: 'Play in time',
+    reading: 'Read it yourself',
+    left: 'Left hand only',
+    right: 'Right hand only',
+  },
+  tempos: {slow: 'Slow', full: 'Full speed'},
+};

@@ -1,1 +1,28 @@
-export const result = {};
+export const result = {
+  headlines: {
+    wonderful: 'Wonderful!',
+    brilliant: 'Brilliant!',
+    beautiful: 'Beautiful!',
+    wellDone: 'Well done!',
+    greatJob: 'Great job!',
+    youDidIt: 'You did it!',
+    tryAgain: 'Let’s try again!',
+    steady: 'Right on the beat!',
+    rushing: 'A little quick',
+    dragging: 'A little slow',
+    uneven: 'Keep following!',
+    reader: 'You read it!',
+    keepReading: 'Nearly there!',
+    oneHand: 'One hand ready!',
+  },
+  correctPresses: '{{count}} of {{total}} presses right',
+  onTimeSteps: '{{count}} of {{total}} on time',
+  readSteps: '{{count}} of {{total}} without a hint',
+  newSticker: 'New sticker!',
+  actions: {
+    map: 'Map',
+    retry: 'Play again',
+    next: 'Next',
+    bothHands: 'Play with both hands',
+  },
+};

@@ -1,0 +1,17 @@
+import {getLand, getStage} from '../../content';
+import {getTheoryPages} from '../../content/theory';
+import type {ScreenProps} from '../navigation/routes';
+import {TheoryPager} from './theory/TheoryPager';
+
+/** A stage's pictures on their own, opened from the stage list. */
+export function TheoryScreen({navigation, route}: ScreenProps<'Theory'>) {
+  const {stageId} = route.params;
+  const {characterKey} = getLand(getStage(stageId).landId);
+  return (
+    <TheoryPager
+      pages={getTheoryPages(stageId)}
+      characterKey={characterKey}
+      onDone={navigation.goBack}
+    />
+  );
+}

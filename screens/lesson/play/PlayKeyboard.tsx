@@ -1,0 +1,38 @@
+import {useStore} from 'zustand';
+import {PALETTES} from '../../../config/theme';
+import type {CharacterKey} from '../../../domain/characters';
+import {PlayablePiano} from '../../input/PlayablePiano';
+import type {PressedKeysStore} from '../../input/useNoteInput';
+import {useKeyboardRange} from '../stage/useKeyboardRange';
+import type {PlayStore} from './playStore';
+import {selectLitNotes} from './selectLitNotes';
+
+interface PlayKeyboardProps {
+  store: PlayStore;
+  pressedKeys: PressedKeysStore;
+  height: number;
+  characterKey: CharacterKey;
+}
+
+export function PlayKeyboard({
+  store,
+  pressedKeys,
+  height,
+  characterKey,
+}: PlayKeyboardProps) {
+  const {piece, mode} = store.getInitialState();
+  const range = useKeyboardRange(piece);
+  const targets = useStore(store, selectLitNotes);
+  const missCount = useStore(store, run => run.session.missCount);
+  return (
+    <PlayablePiano
+      range={range}
+      height={height}
+      targets={targets}
+      pressedKeys={pressedKeys}
+      pulseCount={missCount}
+      labelOpacity={mode.kind === 'reading' ? 0 : 1}
+      accentColor={PALETTES[characterKey].base}
+    />
+  );
+}

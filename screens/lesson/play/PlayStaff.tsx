@@ -1,0 +1,53 @@
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import type {CharacterKey} from '../../../domain/characters';
+import {getEndBeat} from '../../../domain/music/piece';
+import type {PlayRun} from '../../../domain/play/playRun';
+import {getStepMarks} from '../../../domain/play/timingVerdict';
+import {StaffCard} from '../stage/StaffCard';
+import type {Frame} from '../stage/stageLayout';
+import type {Playhead} from '../stage/usePlayhead';
+import type {PlayStore} from './playStore';
+
+const OTHER_HAND = {left: 'right', right: 'left'} as const;
+
+export function selectCurrentBeat({piece, session}: PlayRun): number {
+  return session.steps[session.stepIndex]?.startBeat ?? getEndBeat(piece);
+}
+
+interface PlayStaffProps {
+  store: PlayStore;
+  playhead: Playhead;
+  frame: Frame;
+  characterKey: CharacterKey;
+}
+
+export function PlayStaff({
+  store,
+  playhead,
+  frame,
+  characterKey,
+}: PlayStaffProps) {
+  const {piece, mode} = store.getInitialState();
+  const currentBeat = useStore(store, selectCurrentBeat);
+  const timedRun = useStore(store, run => (run.timing ? run : null));
+  const stepMarks = useMemo(
+    () =>
+      timedRun?.timing
+        ? getStepMarks({session: timedRun.session, timing: timedRun.timing})
+        : undefined,
+    [timedRun],
+  );
+  return (
+    <StaffCard
+      frame={frame}
+      characterKey={characterKey}
+      piece={piece}
+      playheadBeat={playhead.beat}
+      currentBeat={currentBeat}
+      stepMarks={stepMarks}
+      showsNoteNames={mode.kind !== 'reading'}
+      mutedHand={mode.kind === 'oneHand' ? OTHER_HAND[mode.hand] : undefined}
+    />
+  );
+}
