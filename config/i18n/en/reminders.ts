@@ -7,7 +7,6 @@ export const reminders = {
   off: 'Turn them on, and choose the days and the time.',
   noDays: 'Choose at least one day.',
   notScheduled: 'No reminder is scheduled.',
-  days: 'Days',
   time: 'Time',
   timeLabel: 'Reminder time',
   timeHint: 'The same time each day, such as before dinner, becomes a habit.',
@@ -15,9 +14,6 @@ export const reminders = {
   permissionDenied:
     'Notifications are off for Solfari, so it cannot remind you. Allow them in Settings, then come back.',
   scheduleFailed: 'The reminders could not be set on this device.',
-  openSettings: 'Open Settings',
-  settingsFailed:
-    'Settings did not open. Open it from the home screen and find Solfari.',
   message: {
     title: 'Time for piano!',
     body: 'Do the Bear and friends are waiting. A few minutes is enough.',

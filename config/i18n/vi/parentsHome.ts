@@ -8,7 +8,7 @@ export const parentsHome: typeof english = {
     WeeklyReport: 'Báo cáo tuần',
     Reminders: 'Nhắc luyện tập',
     DailyGoal: 'Mục tiêu mỗi ngày',
-    InputDevice: 'Kết nối đàn',
+    InputDevice: 'Thiết bị chơi đàn',
     LearningPlan: 'Gói học',
     LanguageHelp: 'Trợ giúp ngôn ngữ',
     Privacy: 'Riêng tư và ghi công',

@@ -9,7 +9,6 @@ export const reminders: typeof english = {
   off: 'Ba mẹ bật lên, rồi chọn ngày và giờ nhé.',
   noDays: 'Hãy chọn ít nhất một ngày.',
   notScheduled: 'Chưa có lời nhắc nào được đặt.',
-  days: 'Ngày nhắc',
   time: 'Giờ nhắc',
   timeLabel: 'Giờ nhắc tập đàn',
   timeHint:
@@ -18,9 +17,6 @@ export const reminders: typeof english = {
   permissionDenied:
     'Thông báo của Solfari đang tắt nên ứng dụng không nhắc được. Ba mẹ hãy cho phép trong Cài đặt rồi quay lại.',
   scheduleFailed: 'Chưa đặt được lời nhắc trên thiết bị này.',
-  openSettings: 'Mở Cài đặt',
-  settingsFailed:
-    'Không mở được Cài đặt. Ba mẹ hãy mở từ màn hình chính rồi tìm Solfari.',
   message: {
     title: 'Đến giờ tập đàn rồi!',
     body: 'Gấu Đô và các bạn đang chờ bé. Chỉ vài phút thôi nhé!',

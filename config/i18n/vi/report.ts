@@ -19,6 +19,7 @@ export const report: typeof english = {
     saturday: 'T7',
     sunday: 'CN',
   },
+  months: ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'],
   previousWeek: 'Tuần trước',
   nextWeek: 'Tuần sau',
   range: {
@@ -68,14 +69,15 @@ export const report: typeof english = {
     firstWeek: 'Tuần đầu tiên',
     same: 'Bằng tuần trước',
     difference: '{{amount}} so với tuần trước',
+    pending: 'Tuần trước: {{amount}}',
     up: 'Nhiều hơn tuần trước {{amount}}',
     down: 'Ít hơn tuần trước {{amount}}',
   },
   learning: {
     title: 'Bé đang học',
-    position: '{{land}} · Chặng {{stageId}}',
-    progress: 'Đã đạt {{count}}/{{total}} bài',
+    progress: '{{land}} · Đã đạt {{count}}/{{total}} bài',
     courseComplete: 'Bé đã học xong cả chương trình!',
+    freeLandComplete: 'Bé đã học xong vùng đất miễn phí!',
   },
   missedNotes: {
     title: 'Nốt bé hay nhầm',

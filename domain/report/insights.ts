@@ -1,0 +1,59 @@
+import {LESSONS_PER_LAND, LESSONS_PER_STAGE, STAGES_PER_LAND} from '../course';
+import type {CountByNumber} from '../play/playSession';
+import type {AccessContext} from '../progress/access';
+import {isPassed, type ProgressById} from '../progress/pieceProgress';
+
+const MAX_MISSED_NOTE_COUNT = 3;
+
+export interface MissedNote {
+  readonly midi: number;
+  readonly missCount: number;
+}
+
+/** Returns the notes with the most misses first; of two with the same count, the lower. */
+export function listMostMissedNotes(
+  missCountByKey: CountByNumber,
+): MissedNote[] {
+  return Object.entries(missCountByKey)
+    .map(([midi, missCount]) => ({midi: Number(midi), missCount}))
+    .filter(note => note.missCount > 0)
+    .sort(
+      (first, second) =>
+        second.missCount - first.missCount || first.midi - second.midi,
+    )
+    .slice(0, MAX_MISSED_NOTE_COUNT);
+}
+
+export interface StageProgress {
+  readonly stageId: number;
+  readonly passedLessonCount: number;
+}
+
+function countPassedInStage(lessons: ProgressById, stageId: number): number {
+  const firstLessonId = (stageId - 1) * LESSONS_PER_STAGE + 1;
+  return Array.from(
+    {length: LESSONS_PER_STAGE},
+    (_, index) => lessons[firstLessonId + index],
+  ).filter(isPassed).length;
+}
+
+/**
+ * Returns the first incomplete stage, or the last when all are complete. A child who has
+ * never had access to the paid lands stays on the free land's last stage.
+ */
+export function findCurrentStage(
+  {lessons, hasPlan}: AccessContext,
+  stageCount: number,
+): StageProgress {
+  const hasPlayedPaidLesson = lessons[LESSONS_PER_LAND + 1] !== undefined;
+  const lastStageId =
+    hasPlan || hasPlayedPaidLesson ? stageCount : STAGES_PER_LAND;
+  let stageId = 1;
+  while (
+    stageId < lastStageId &&
+    countPassedInStage(lessons, stageId) === LESSONS_PER_STAGE
+  ) {
+    stageId += 1;
+  }
+  return {stageId, passedLessonCount: countPassedInStage(lessons, stageId)};
+}

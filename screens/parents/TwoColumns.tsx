@@ -1,0 +1,20 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useColumnLayout} from './useColumnLayout';
+
+/** Lays two blocks side by side at equal widths, or stacks them where the text would not fit. */
+export function TwoColumns({children}: {children: [ReactNode, ReactNode]}) {
+  const {gap, isSingleColumn} = useColumnLayout();
+  const columnStyle = !isSingleColumn && styles.column;
+  return (
+    <View style={[!isSingleColumn && styles.row, {gap}]}>
+      <View style={columnStyle}>{children[0]}</View>
+      <View style={columnStyle}>{children[1]}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  column: {flex: 1},
+});

@@ -1,0 +1,108 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/art/Icon';
+import {useLayout} from '../../../components/layout/LayoutContext';
+import {COLORS, SPACING} from '../../../config/theme';
+import {MAX_PROFILE_COUNT} from '../../../domain/profile';
+import {NoChildrenNotice} from '../NoChildrenNotice';
+import {ParentScreen} from '../ParentScreen';
+import {useColumnLayout} from '../useColumnLayout';
+import {ChartCard} from './ChartCard';
+import {ChildTabs} from './ChildTabs';
+import {LearningInsights} from './LearningInsights';
+import {useWeeklyReport, type WeeklyReport} from './useWeeklyReport';
+import {WeekStats} from './WeekStats';
+import {WeekSwitcher} from './WeekSwitcher';
+
+/** In design points. */
+const TAB_WIDTH = 140;
+const STATS_WIDTH = 196;
+
+function LocalDataNote() {
+  const {t} = useTranslation();
+  const {scale} = useLayout();
+  return (
+    <View style={styles.note}>
+      <Icon name="lock" size={18 * scale} color={COLORS.textSecondary} />
+      <AppText
+        variant="caption"
+        color={COLORS.textSecondary}
+        style={styles.fill}>
+        {t('report.localOnly')}
+      </AppText>
+    </View>
+  );
+}
+
+function WeekOverview({report}: {report: WeeklyReport}) {
+  const {isPortrait} = useLayout();
+  const {gap, scale, textScale, isSingleColumn, isTall} = useColumnLayout();
+  const tabWidth = TAB_WIDTH * textScale;
+
+  if (isPortrait || isSingleColumn) {
+    return (
+      <>
+        <View role="radiogroup" style={[styles.wrappingRow, {gap}]}>
+          <ChildTabs
+            report={report}
+            tabStyle={[styles.growing, {flexBasis: tabWidth}]}
+          />
+        </View>
+        <ChartCard report={report} />
+        <View style={[styles.wrappingRow, {gap}]}>
+          <WeekStats report={report} />
+        </View>
+      </>
+    );
+  }
+
+  const hasRoomForNote = isTall || report.family.length < MAX_PROFILE_COUNT;
+  const columnGap = SPACING.sm * scale;
+  return (
+    <View style={[styles.growing, styles.row, {gap}]}>
+      <View role="radiogroup" style={{width: tabWidth, gap: columnGap}}>
+        <ChildTabs report={report} />
+        {hasRoomForNote && <LocalDataNote />}
+      </View>
+      <View style={styles.fill}>
+        <ChartCard report={report} />
+      </View>
+      <View style={{width: STATS_WIDTH * textScale, gap: columnGap}}>
+        <WeekStats report={report} />
+      </View>
+    </View>
+  );
+}
+
+export function WeeklyReportScreen() {
+  const {t} = useTranslation();
+  const report = useWeeklyReport();
+  return (
+    <ParentScreen
+      title={t('parentsHome.links.WeeklyReport')}
+      headerTrailing={report && <WeekSwitcher report={report} />}>
+      {report ? (
+        <>
+          <WeekOverview report={report} />
+          <LearningInsights report={report} />
+        </>
+      ) : (
+        <NoChildrenNotice />
+      )}
+    </ParentScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  growing: {flexGrow: 1},
+  row: {flexDirection: 'row'},
+  wrappingRow: {flexDirection: 'row', flexWrap: 'wrap'},
+  fill: {flex: 1},
+  note: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    marginTop: 'auto',
+    padding: SPACING.xs,
+  },
+});
