@@ -102,6 +102,9 @@ function createFakePianoSampler(clock: Clock) {
     stopNote(midi) {
       stoppedNotes.push(midi);
     },
+    playDrum() {
+      ownSounds.emit({midi: null, onsetMs: clock.getMonotonicMs()});
+    },
     playSequence(sounds) {
       sequences.push(sounds);
       const originMs = clock.getMonotonicMs();

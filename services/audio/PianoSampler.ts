@@ -36,6 +36,8 @@ export interface PianoSampler {
   load(): Promise<void>;
   startNote(midi: number, velocity: number): void;
   stopNote(midi: number): void;
+  /** Sounds at once, without a sequence's lead time. */
+  playDrum(): void;
   /** Schedules all `sounds` on the audio clock, so their rhythm is exact. */
   playSequence(sounds: readonly ScheduledSound[]): SequencePlayback;
   /** Reports each sound no later than its onset. Sounds of a stopped sequence that never played are not reported. */

@@ -102,6 +102,12 @@ it("starts a key at once, past the encoder's delay", async () => {
   );
 });
 
+it('starts the drum without lead time', async () => {
+  const {sampler, context} = await loadSampler();
+  sampler.playDrum();
+  expect(context.sources[0].start.mock.calls[0][0]).toBe(10);
+});
+
 it('fades a released key and leaves the others sounding', async () => {
   const {sampler, context} = await loadSampler();
   sampler.startNote(60, 90);

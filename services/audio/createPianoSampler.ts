@@ -116,6 +116,9 @@ export function createPianoSampler({
       heldNotes.set(midi, playSounds([note], clock.getMonotonicMs()));
     },
     stopNote,
+    playDrum() {
+      playSounds([{percussion: 'drum', startMs: 0}], clock.getMonotonicMs());
+    },
     playSequence(sounds) {
       const originMs = clock.getMonotonicMs() + SEQUENCE_LEAD_MS;
       return {originMs, ...playSounds(sounds, originMs)};
