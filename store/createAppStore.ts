@@ -4,6 +4,7 @@ import type {AppState, AppStore, StoreServices} from './appState';
 import {
   SCHEMA_VERSION,
   SCHEMA_VERSION_RECORD,
+  UNREADABLE_COUNT_RECORD,
 } from './persistence/familyRecords';
 import {createRecordStore} from './persistence/recordStore';
 import {createChildSlice} from './slices/childSlice';
@@ -25,10 +26,16 @@ export function hasNewerSchema(keyValueStore: KeyValueStore): boolean {
 export function createAppStore(services: StoreServices): AppStore {
   return createStore<AppState>((set, get) => {
     // Deferred, because records are also read while the store is created and while screens render.
+    const setDeferred = (state: Partial<AppState>) =>
+      queueMicrotask(() => set(state));
     const records = createRecordStore(services.keyValueStore, {
-      onUnreadable: () => queueMicrotask(() => get().countUnreadableRecord()),
-      onUnsavedChange: hasUnsavedWrites =>
-        queueMicrotask(() => set({hasUnsavedWrites})),
+      onUnreadable() {
+        const unreadableRecordCount =
+          (records.read(UNREADABLE_COUNT_RECORD) ?? 0) + 1;
+        records.write(UNREADABLE_COUNT_RECORD, unreadableRecordCount);
+        setDeferred({unreadableRecordCount});
+      },
+      onUnsavedChange: hasUnsavedWrites => setDeferred({hasUnsavedWrites}),
     });
     if (records.read(SCHEMA_VERSION_RECORD) === undefined) {
       records.write(SCHEMA_VERSION_RECORD, SCHEMA_VERSION);

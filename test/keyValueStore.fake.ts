@@ -5,6 +5,7 @@ export function createFakeKeyValueStore(
 ) {
   const entries = new Map(Object.entries(initialEntries));
   let remainingWriteCount = Infinity;
+  let isDiskFull = false;
 
   function countWrite(key: string) {
     if (remainingWriteCount <= 0) {
@@ -16,6 +17,9 @@ export function createFakeKeyValueStore(
   const store: KeyValueStore = {
     getString: key => entries.get(key),
     setString(key, value) {
+      if (isDiskFull) {
+        throw new Error(`No space is left for key "${key}"`);
+      }
       countWrite(key);
       entries.set(key, value);
     },
@@ -29,9 +33,13 @@ export function createFakeKeyValueStore(
   return {
     ...store,
     getEntries: () => Object.fromEntries(entries),
-    /** Every write after the next `writeCount` fails, as after a kill or on a full disk. */
+    /** Every write after the next `writeCount` fails, as after a kill. */
     limitWrites(writeCount: number) {
       remainingWriteCount = writeCount;
+    },
+    /** While the disk is full, no value can be stored, but keys can be removed. */
+    setDiskFull(isFull: boolean) {
+      isDiskFull = isFull;
     },
   };
 }

@@ -45,22 +45,42 @@ function finishDeletions(records: RecordStore) {
   records.write(PROFILE_INDEX_RECORD, {...index, deletedProfileIds: []});
 }
 
+/** A deletion on a full disk removes a profile's keys, but cannot rewrite the index. */
+function hasRecords(records: RecordStore, profileId: string): boolean {
+  return (
+    records.read(getProfileRecord(profileId)) !== undefined ||
+    records.listKeys(getProfileKeyPrefix(profileId)).length > 0
+  );
+}
+
 export function loadProfiles(records: RecordStore): Profile[] {
   finishDeletions(records);
-  return readIndex(records).profileIds.map(
+  const index = readIndex(records);
+  const profileIds = index.profileIds.filter(id => hasRecords(records, id));
+  if (profileIds.length < index.profileIds.length) {
+    records.write(PROFILE_INDEX_RECORD, {...index, profileIds});
+  }
+  return profileIds.map(
     id => records.read(getProfileRecord(id)) ?? createRecoveredProfile(id),
   );
 }
 
 export function saveProfile(records: RecordStore, profile: Profile) {
   const index = readIndex(records);
-  records.write(getProfileRecord(profile.id), profile);
-  if (!index.profileIds.includes(profile.id)) {
-    records.write(PROFILE_INDEX_RECORD, {
-      ...index,
-      profileIds: [...index.profileIds, profile.id],
-    });
+  if (index.profileIds.includes(profile.id)) {
+    records.write(getProfileRecord(profile.id), profile);
+    return;
   }
+  // Marked as deleted until it is listed, so that an interrupted creation leaves no name behind.
+  records.write(PROFILE_INDEX_RECORD, {
+    ...index,
+    deletedProfileIds: [...index.deletedProfileIds, profile.id],
+  });
+  records.write(getProfileRecord(profile.id), profile);
+  records.write(PROFILE_INDEX_RECORD, {
+    ...index,
+    profileIds: [...index.profileIds, profile.id],
+  });
 }
 
 /** Marks the profile first, so that `loadProfiles` finishes a deletion that was interrupted. */

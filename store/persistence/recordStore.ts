@@ -1,7 +1,7 @@
 import {parseJson, pipe, safeParse, string, type GenericSchema} from 'valibot';
 import type {KeyValueStore} from '../../services/storage/KeyValueStore';
 
-export const UNREADABLE_KEY_SUFFIX = '/unreadable';
+const UNREADABLE_KEY_SUFFIX = '/unreadable';
 
 export interface RecordDefinition<Value> {
   readonly key: string;
@@ -9,8 +9,11 @@ export interface RecordDefinition<Value> {
 }
 
 export interface RecordStoreListener {
-  /** The record at `key` failed validation and was moved to `key + UNREADABLE_KEY_SUFFIX`. */
-  onUnreadable(key: string): void;
+  /**
+   * A record failed validation and was copied to its key plus `UNREADABLE_KEY_SUFFIX`. The
+   * original is removed after this call, so a kill cannot drop a report that the call writes.
+   */
+  onUnreadable(): void;
   onUnsavedChange(hasUnsavedWrites: boolean): void;
 }
 
@@ -20,6 +23,7 @@ export interface RecordStore {
   read<Value>(record: RecordDefinition<Value>): Value | undefined;
   write<Value>(record: RecordDefinition<Value>, value: Value): void;
   listKeys(prefix: string): string[];
+  /** Goes ahead of writes that have failed, because it may free the space that they need. */
   remove(key: string): void;
   retryWrites(): void;
 }
@@ -33,16 +37,21 @@ export function createRecordStore(
   const pendingWrites = new Map<string, string | null>();
   let hasUnsavedWrites = false;
 
-  function applyPendingWrites(): boolean {
+  function queueWrite(key: string, json: string | null) {
+    // A Map keeps the position of an existing key.
+    pendingWrites.delete(key);
+    pendingWrites.set(key, json);
+  }
+
+  /** Returns whether the write succeeded. Otherwise it stays in `pendingWrites`. */
+  function applyWrite(key: string, json: string | null): boolean {
     try {
-      for (const [key, json] of pendingWrites) {
-        if (json === null) {
-          storage.remove(key);
-        } else {
-          storage.setString(key, json);
-        }
-        pendingWrites.delete(key);
+      if (json === null) {
+        storage.remove(key);
+      } else {
+        storage.setString(key, json);
       }
+      pendingWrites.delete(key);
       return true;
     } catch {
       return false;
@@ -50,50 +59,61 @@ export function createRecordStore(
   }
 
   function flushWrites() {
-    const hasFailed = !applyPendingWrites();
+    const hasFailed = [...pendingWrites].some(
+      ([key, json]) => !applyWrite(key, json),
+    );
     if (hasFailed !== hasUnsavedWrites) {
       hasUnsavedWrites = hasFailed;
       listener.onUnsavedChange(hasFailed);
     }
   }
 
-  function loadRecord<Value>({
-    key,
-    schema,
-  }: RecordDefinition<Value>): Value | undefined {
+  function setAsideRecord(key: string, json: string) {
+    queueWrite(key + UNREADABLE_KEY_SUFFIX, json);
+    listener.onUnreadable();
+    const wasRewrittenByListener = cache.get(key) !== undefined;
+    if (!wasRewrittenByListener) {
+      queueWrite(key, null);
+    }
+    flushWrites();
+  }
+
+  function loadRecord<Value>({key, schema}: RecordDefinition<Value>) {
+    cache.set(key, undefined);
     const json = storage.getString(key);
     if (json === undefined) {
-      return undefined;
+      return;
     }
     const result = safeParse(pipe(string(), parseJson(), schema), json);
     if (result.success) {
-      return result.output;
+      cache.set(key, result.output);
+    } else {
+      setAsideRecord(key, json);
     }
-    pendingWrites.set(key + UNREADABLE_KEY_SUFFIX, json).set(key, null);
-    flushWrites();
-    listener.onUnreadable(key);
-    return undefined;
   }
 
   return {
     read<Value>(record: RecordDefinition<Value>) {
       if (!cache.has(record.key)) {
-        cache.set(record.key, loadRecord(record));
+        loadRecord(record);
       }
       return cache.get(record.key) as Value | undefined;
     },
     write({key}, value) {
       cache.set(key, value);
-      pendingWrites.set(key, JSON.stringify(value));
+      queueWrite(key, JSON.stringify(value));
       flushWrites();
     },
     listKeys(prefix) {
       const keys = new Set([...storage.getAllKeys(), ...pendingWrites.keys()]);
-      return [...keys].filter(key => key.startsWith(prefix));
+      return [...keys].filter(
+        key => key.startsWith(prefix) && pendingWrites.get(key) !== null,
+      );
     },
     remove(key) {
       cache.set(key, undefined);
-      pendingWrites.set(key, null);
+      queueWrite(key, null);
+      applyWrite(key, null);
       flushWrites();
     },
     retryWrites: flushWrites,

@@ -12,29 +12,20 @@ export interface FaultSlice {
   readonly unreadableRecordCount: number;
   readonly soundFailure: SoundFailure | null;
   retryWrites(): void;
-  countUnreadableRecord(): void;
   acknowledgeUnreadableRecords(): void;
   setSoundFailure(soundFailure: SoundFailure | null): void;
 }
 
-export function createFaultSlice({
-  records,
-  get,
-  set,
-}: SliceContext): FaultSlice {
-  function saveUnreadableCount(unreadableRecordCount: number) {
-    records.write(UNREADABLE_COUNT_RECORD, unreadableRecordCount);
-    set({unreadableRecordCount});
-  }
-
+export function createFaultSlice({records, set}: SliceContext): FaultSlice {
   return {
     hasUnsavedWrites: false,
     unreadableRecordCount: records.read(UNREADABLE_COUNT_RECORD) ?? 0,
     soundFailure: null,
     retryWrites: records.retryWrites,
-    countUnreadableRecord: () =>
-      saveUnreadableCount(get().unreadableRecordCount + 1),
-    acknowledgeUnreadableRecords: () => saveUnreadableCount(0),
+    acknowledgeUnreadableRecords() {
+      records.write(UNREADABLE_COUNT_RECORD, 0);
+      set({unreadableRecordCount: 0});
+    },
     setSoundFailure: soundFailure => set({soundFailure}),
   };
 }
