@@ -26,23 +26,25 @@ export interface Profile extends ProfileDetails {
 
 export type NameError = 'empty' | 'tooLong';
 
-const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\u3164\ufeff]/g;
+/** Joiners are kept for emoji and some scripts, but are no name by themselves. */
+const BLANK_NAME = /^[\u200d\s\u200c]*$/;
 
 /** Composes accents, trims, and collapses inner white space. */
 export function normalizeName(text: string): string {
   return text
-    .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .normalize('NFC')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
 export function getNameError(text: string): NameError | null {
-  const characterCount = [...normalizeName(text)].length;
-  if (characterCount === 0) {
+  const name = normalizeName(text);
+  if (BLANK_NAME.test(name)) {
     return 'empty';
   }
-  return characterCount > MAX_NAME_LENGTH ? 'tooLong' : null;
+  return [...name].length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
 export function getEarliestBirthYear(currentYear: number): number {

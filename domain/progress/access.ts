@@ -40,7 +40,9 @@ export function getLandAccess(
   if (!land.isFree && !hasPlan) {
     return 'paidLocked';
   }
-  return land.id === 1 || isLandComplete(land.id - 1, lessons)
+  // An unreadable record in the previous land must not lock a land that the child has started.
+  const isStarted = listLessonIds(land.id).some(id => isPassed(lessons[id]));
+  return land.id === 1 || isStarted || isLandComplete(land.id - 1, lessons)
     ? 'open'
     : 'locked';
 }
