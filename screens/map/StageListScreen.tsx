@@ -2,13 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Character} from '../../components/art/Character';
 import {Picture} from '../../components/art/Picture';
 import {Scenery} from '../../components/art/Scenery';
 import {HEADER_HEIGHT} from '../../components/Header';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {Pill} from '../../components/Pill';
 import {ScreenContent} from '../../components/ScreenContent';
 import {PALETTES, SPACING} from '../../config/theme';
 import {getLand, STAGES} from '../../content';
@@ -16,15 +14,12 @@ import type {NarrationLineId} from '../../content/narration';
 import {getPieceAccess} from '../../content/pieces';
 import type {CharacterKey} from '../../domain/characters';
 import {
-  LESSONS_PER_LAND,
   LESSONS_PER_STAGE,
   STAGES_PER_LAND,
   type Land,
 } from '../../domain/course';
-import {MAX_STAR_COUNT} from '../../domain/play/scoring';
 import {findNextLessonId, listLessonIds} from '../../domain/progress/access';
 import type {ProgressById} from '../../domain/progress/pieceProgress';
-import {calculateSum} from '../../domain/statistics';
 import {useAppStoreApi} from '../../store/AppStoreContext';
 import {selectAccessContext} from '../../store/selectors';
 import {AskGrownUpSheet} from '../AskGrownUpSheet';
@@ -34,6 +29,7 @@ import {useAccessContext} from '../hooks/useAccessContext';
 import {useNarrator} from '../hooks/useNarrator';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
 import type {AppNavigation, ScreenProps} from '../navigation/routes';
+import {StarCountPill} from '../StarCountPill';
 import {StageRow} from './StageRow';
 
 const WELCOME_LINE_IDS: Record<CharacterKey, NarrationLineId> = {
@@ -61,12 +57,7 @@ function getPromptLineIds(
 }
 
 function LandBanner({land, lessons}: {land: Land; lessons: ProgressById}) {
-  const {t} = useTranslation();
   const {scale, isNarrow} = useLayout();
-  const starCount = calculateSum(
-    listLessonIds(land.id).map(lessonId => lessons[lessonId]?.bestStars ?? 0),
-  );
-  const maxStarCount = LESSONS_PER_LAND * MAX_STAR_COUNT;
   return (
     <>
       <View style={styles.banner}>
@@ -83,12 +74,7 @@ function LandBanner({land, lessons}: {land: Land; lessons: ProgressById}) {
           />
         </View>
       </View>
-      <Pill
-        accessible
-        aria-label={t('map.landStars', {starCount, maxStarCount})}>
-        <Picture name="props/starSmall" width={26 * scale} />
-        <AppText variant="number">{`${starCount}/${maxStarCount}`}</AppText>
-      </Pill>
+      <StarCountPill lessonIds={listLessonIds(land.id)} lessons={lessons} />
     </>
   );
 }
