@@ -1,55 +1,36 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {css, useReducedMotion} from 'react-native-reanimated';
-import {PALETTES} from '../../config/theme';
+import {PICTURES} from '../../assets/images';
+import {Picture} from '../art/Picture';
 import {useLayout} from '../layout/LayoutContext';
 
-const COLORS = Object.values(PALETTES).flatMap(palette => [
-  palette.base,
-  palette.base,
-]);
-/** Multiples of the golden ratio spread the pieces evenly without a random source. */
-const GOLDEN_RATIO = 0.618;
-const PIECE_SIZE = 10;
+const FALL_MS_PER_TILE = 6500;
 
+/** Falls without end: a column of identical tiles that moves down by one tile and starts again. */
 export const Confetti = memo(function ConfettiView() {
-  const {width, height, scale} = useLayout();
+  const {width, height} = useLayout();
   if (useReducedMotion()) {
     return null;
   }
-  const size = PIECE_SIZE * scale;
-  const animationName = css.keyframes({
-    from: {transform: [{translateY: -2 * size}, {rotate: '0deg'}]},
-    to: {transform: [{translateY: height}, {rotate: '540deg'}]},
-  });
+  const tileHeight = width / PICTURES['props/confetti'].aspectRatio;
+  const tileCount = Math.ceil(height / tileHeight) + 1;
+  const fall = {
+    animationName: css.keyframes({
+      from: {transform: [{translateY: 0}]},
+      to: {transform: [{translateY: tileHeight}]},
+    }),
+    animationDuration: FALL_MS_PER_TILE,
+    animationTimingFunction: 'linear',
+    animationIterationCount: 'infinite',
+  } as const;
   return (
     <View style={styles.layer}>
-      {COLORS.map((backgroundColor, index) => {
-        const phase = (index * GOLDEN_RATIO) % 1;
-        const isRound = index % 2 === 0;
-        const animationDuration = 4000 + 3000 * phase;
-        return (
-          <Animated.View
-            key={index}
-            style={[
-              styles.piece,
-              {
-                left: ((index + 0.5) / COLORS.length) * width,
-                top: phase * height * 0.5,
-                marginTop: -height * 0.15,
-                width: size,
-                height: isRound ? size : size * 1.6,
-                borderRadius: isRound ? size : size / 4,
-                backgroundColor,
-                animationName,
-                animationDuration,
-                animationTimingFunction: 'linear' as const,
-                animationIterationCount: 'infinite' as const,
-              },
-            ]}
-          />
-        );
-      })}
+      <Animated.View style={[{marginTop: -tileHeight}, fall]}>
+        {Array.from({length: tileCount}, (_, index) => (
+          <Picture key={index} name="props/confetti" width={width} />
+        ))}
+      </Animated.View>
     </View>
   );
 });
@@ -60,5 +41,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  piece: {position: 'absolute'},
 });

@@ -75,15 +75,15 @@ export const RESULT_LINES = {
     vi: 'Con chạm vào nút màu hồng để đàn hai tay nhé.',
   },
   inviteHardPart: {
-    en: 'One part was tricky. Tap the jumping target to practise it.',
-    vi: 'Có một đoạn hơi khó. Con chạm vào tấm bia đang nhún nhảy để tập nhé.',
+    en: 'One part was tricky. Tap the glowing target to practise it.',
+    vi: 'Có một đoạn hơi khó. Con chạm vào tấm bia đang phát sáng để tập nhé.',
   },
   inviteInTime: {
-    en: 'Can you play it with the beat? Tap the jumping green button!',
-    vi: 'Con thử đàn theo nhịp nhé? Con chạm vào nút xanh đang nhún nhảy nào!',
+    en: 'Can you play it with the beat? Tap the glowing green button!',
+    vi: 'Con thử đàn theo nhịp nhé? Con chạm vào nút xanh đang phát sáng nào!',
   },
   inviteReading: {
-    en: 'Can you play it without the lights? Tap the jumping eye!',
-    vi: 'Con thử đàn khi phím không sáng nhé? Con chạm vào con mắt đang nhún nhảy nào!',
+    en: 'Can you play it without the lights? Tap the glowing eye!',
+    vi: 'Con thử đàn khi phím không sáng nhé? Con chạm vào con mắt đang phát sáng nào!',
   },
 } as const satisfies NarrationLines;

@@ -24,6 +24,20 @@ async function showBuildError() {
   console.error(message);
 }
 
+// A browser scrolls a clipping view to reveal a focused child. A phone never does.
+document.addEventListener(
+  'scroll',
+  ({target}) => {
+    if (
+      target instanceof Element &&
+      getComputedStyle(target).overflow === 'hidden'
+    ) {
+      target.scrollTo(0, 0);
+    }
+  },
+  true,
+);
+
 // A phone has its fonts before the first render.
 await Promise.all([...document.fonts].map(font => font.load()));
 

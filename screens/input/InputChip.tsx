@@ -68,7 +68,9 @@ export function InputChip({kind, isListening, onPress}: InputChipProps) {
         {height: TOUCH_TARGETS.child * scale},
         pressed && styles.pressed,
       ]}>
-      <Pill style={[styles.chip, {height: 36 * scale}]}>
+      <Pill
+        edgeColor={COLORS.disabledEdge}
+        style={[styles.chip, {height: 36 * scale}]}>
         <Icon name={kind} size={22 * scale} color={COLORS.textPrimary} />
         <AppText variant="badge" size={15 * scale} numberOfLines={1}>
           {source}

@@ -67,7 +67,7 @@ export function GuideMarker({
                 width: nameWidth,
               },
             ]}>
-            <Pill style={styles.namePill}>
+            <Pill edgeColor={COLORS.disabledEdge} style={styles.namePill}>
               <NumberBadge
                 value={land.id}
                 diameter={25 * scale}

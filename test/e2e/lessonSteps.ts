@@ -14,6 +14,13 @@ export function matchPrefix(text: string): RegExp {
   return new RegExp(`^${text.replace(/[.*+?()]/g, '\\$&')}`);
 }
 
+/** Taps the island above its centre, where the guide character does not stand in front of it. */
+export async function tapLand(app: PreviewDriver, landId: number) {
+  const island = app.getControl(matchPrefix(app.t(`titles.land${landId}`)));
+  const {width = 0, height = 0} = (await island.boundingBox()) ?? {};
+  await island.click({position: {x: width * 0.62, y: height * 0.2}});
+}
+
 /** From the lesson's stage list, opens its intro. */
 export async function tapLesson(app: PreviewDriver, lessonId: number) {
   await app.tap(
@@ -48,9 +55,7 @@ export async function launchAtLesson(
     family: [{name: 'Mai', passedLessonCount: lessonId - 1}],
     ...options,
   });
-  await app
-    .getControl(matchPrefix(app.t(`titles.land${getLandId(lessonId)}`)))
-    .click({position: {x: 80, y: 40}});
+  await tapLand(app, getLandId(lessonId));
   await tapLesson(app, lessonId);
 }
 

@@ -55,6 +55,7 @@ export function BeatIndicator({
     <Pill
       accessible
       aria-label={t('lesson.beat', {number: (activeIndex ?? 0) + 1})}
+      edgeColor={COLORS.disabledEdge}
       style={styles.pill}>
       <Icon name="metronome" size={24 * scale} color={TEAL.dark} />
       {Array.from({length: piece.beatsPerMeasure}, (_, index) => (

@@ -8,7 +8,7 @@ import {COLORS, RADII, TEAL} from '../../../config/theme';
 import {REQUIRED_CLEAN_PASS_COUNT} from '../../../domain/play/hardPassage';
 import type {PlayStore} from './playStore';
 
-const TRACK_HEIGHT = 19;
+const TRACK_HEIGHT = 22;
 
 function ProgressTrack({
   store,
@@ -55,7 +55,7 @@ export function PlayProgressBar({store, cleanPassCount}: PlayProgressBarProps) {
         height={TRACK_HEIGHT * scale}
       />
       {cleanPassCount === null ? (
-        <Pill style={styles.goal}>
+        <Pill edgeColor={COLORS.disabledEdge} style={styles.goal}>
           <Picture name="props/starSmall" width={starSize} />
         </Pill>
       ) : (
@@ -65,6 +65,7 @@ export function PlayProgressBar({store, cleanPassCount}: PlayProgressBarProps) {
             count: cleanPassCount,
             requiredCount: REQUIRED_CLEAN_PASS_COUNT,
           })}
+          edgeColor={COLORS.disabledEdge}
           style={styles.goal}>
           {Array.from({length: REQUIRED_CLEAN_PASS_COUNT}, (_, index) => (
             <Picture
@@ -86,8 +87,11 @@ export function PlayProgressBar({store, cleanPassCount}: PlayProgressBarProps) {
 const styles = StyleSheet.create({
   track: {
     flex: 1,
-    padding: 3,
+    padding: 2,
     paddingRight: 14,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+    borderColor: COLORS.disabledEdge,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.white,
   },

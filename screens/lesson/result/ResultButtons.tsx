@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
 import {RoundButton} from '../../../components/buttons/RoundButton';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {Loop} from '../../../components/motion/Motion';
 import {PALETTES, PINK, SPACING, TEAL} from '../../../config/theme';
 import type {
   ResultAction,
@@ -33,11 +32,19 @@ export function ResultButtons({
 
   function renderSecondary(action: ResultAction) {
     if (action === 'hardPart' || action === 'inTime' || action === 'reading') {
-      return <ModeButton kind={action} onPress={() => onAction(action)} />;
+      return (
+        <ModeButton
+          key={action}
+          kind={action}
+          isInvited={action === invited}
+          onPress={() => onAction(action)}
+        />
+      );
     }
     const {icon, color} = ACTION_STYLES[action];
     return (
       <RoundButton
+        key={action}
         icon={icon}
         iconColor={color}
         label={t(`result.actions.${action}`)}
@@ -52,15 +59,7 @@ export function ResultButtons({
         styles.row,
         {gap: (secondary.length > 2 ? SPACING.sm : SPACING.lg) * scale},
       ]}>
-      {secondary.map(action =>
-        action === invited ? (
-          <Loop key={action} preset="hop">
-            {renderSecondary(action)}
-          </Loop>
-        ) : (
-          <View key={action}>{renderSecondary(action)}</View>
-        ),
-      )}
+      {secondary.map(renderSecondary)}
       <PrimaryButton
         size={82}
         icon={
