@@ -1,1 +1,24 @@
-export const games = {};
+export const games = {
+  title: 'Games',
+  names: {
+    findKey: 'Find the Key',
+    highLow: 'High or Low',
+    tapAlong: 'Tap Along',
+  },
+  freePlay: 'Free play',
+  tile: '{{name}}, best score {{bestScore}}',
+  start: 'Start',
+  howToPlay: 'How to play',
+  playAgain: 'Play again',
+  allGames: 'All games',
+  score: 'Score: {{score}}',
+  best: 'Best: {{bestScore}}',
+  newBest: 'New best!',
+  roundOver: 'Well played!',
+  timeLeft: 'Time left',
+  findNote: 'Find {{name}}',
+  directions: {high: 'High', low: 'Low'},
+  drum: 'Drum',
+  listen: 'Listen',
+  yourTurn: 'Your turn',
+};

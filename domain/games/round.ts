@@ -1,0 +1,1 @@
+export const ROUND_DURATION_MS = 60_000;

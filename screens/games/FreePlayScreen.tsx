@@ -1,0 +1,112 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Picture} from '../../components/art/Picture';
+import {Scenery} from '../../components/art/Scenery';
+import {useLayout} from '../../components/layout/LayoutContext';
+import {TEAL} from '../../config/theme';
+import {CHARACTER_KEYS} from '../../domain/characters';
+import {getItemAt} from '../../domain/getItemAt';
+import {MIDDLE_C, SEMITONES_PER_OCTAVE} from '../../domain/music/pitch';
+import {useAppStore} from '../../store/AppStoreContext';
+import {ChildHeader} from '../ChildHeader';
+import {useKeepAwake} from '../hooks/useKeepAwake';
+import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {InputChip} from '../input/InputChip';
+import {MicrophoneNotice} from '../input/MicrophoneNotice';
+import {getPianoPanelHeight} from '../input/PianoPanel';
+import {PlayablePiano} from '../input/PlayablePiano';
+import {useNoteInput} from '../input/useNoteInput';
+import {Singer} from './freePlay/Singer';
+
+const RANGE = {
+  lowestMidi: MIDDLE_C - SEMITONES_PER_OCTAVE,
+  highestMidi: MIDDLE_C + SEMITONES_PER_OCTAVE,
+};
+
+/** The keyboard with no task. It is not practice time. */
+export function FreePlayScreen() {
+  const {t} = useTranslation();
+  const layout = useLayout();
+  const {height, insets, contentWidth, scale} = layout;
+  const selectInputKind = useAppStore(state => state.selectInputKind);
+  const speakPrompt = useSpokenPrompt(['freePlayWelcome']);
+  const {activeKind, readyKinds, isMicrophoneFallback, pressedKeys} =
+    useNoteInput({
+      isListening: true,
+      onNoteOn() {},
+    });
+  useKeepAwake();
+  const keyboardHeight = Math.min(height * 0.35, 250 * scale);
+  const panelHeight = getPianoPanelHeight(keyboardHeight, layout);
+  const singerWidth = Math.min(
+    contentWidth / CHARACTER_KEYS.length,
+    height * 0.22,
+  );
+
+  function selectNextInput() {
+    const nextIndex = (readyKinds.indexOf(activeKind) + 1) % readyKinds.length;
+    selectInputKind(getItemAt(readyKinds, nextIndex));
+  }
+
+  return (
+    <>
+      <Scenery characterKey="do" variant="play" bottomInset={panelHeight} />
+      <ChildHeader
+        color={TEAL.strong}
+        title={t('games.freePlay')}
+        onHearAgain={speakPrompt}>
+        <InputChip kind={activeKind} isListening onPress={selectNextInput} />
+      </ChildHeader>
+      <View
+        style={[
+          styles.choir,
+          {
+            left: insets.left,
+            width: contentWidth,
+            bottom: panelHeight - 4 * scale,
+          },
+        ]}>
+        <View style={styles.rainbow}>
+          <Picture
+            name="games/rainbow"
+            width={Math.min(contentWidth, height * 0.96)}
+          />
+        </View>
+        {CHARACTER_KEYS.map(characterKey => (
+          <Singer
+            key={characterKey}
+            characterKey={characterKey}
+            width={singerWidth}
+            pressedKeys={pressedKeys}
+          />
+        ))}
+      </View>
+      <PlayablePiano
+        range={RANGE}
+        height={keyboardHeight}
+        targets={[]}
+        accentColor={TEAL.base}
+        pressedKeys={pressedKeys}
+      />
+      {isMicrophoneFallback && (
+        <MicrophoneNotice pianoPanelHeight={panelHeight} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choir: {
+    position: 'absolute',
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+  },
+  rainbow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+});

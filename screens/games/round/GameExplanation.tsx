@@ -1,0 +1,154 @@
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Scenery} from '../../../components/art/Scenery';
+import {PrimaryButton} from '../../../components/buttons/PrimaryButton';
+import {HEADER_HEIGHT} from '../../../components/Header';
+import {useLayout} from '../../../components/layout/LayoutContext';
+import {COLORS, getShadow, RADII, SPACING} from '../../../config/theme';
+import type {GameId} from '../../../domain/games/gameId';
+import {getItemAt} from '../../../domain/getItemAt';
+import {useServices} from '../../../services/ServicesContext';
+import {ChildHeader} from '../../ChildHeader';
+import {useLifecycleListener} from '../../hooks/useLifecycleListener';
+import {useNarrator} from '../../hooks/useNarrator';
+import {usePlaybackSlot} from '../../hooks/usePlaybackSlot';
+import {GAME_THEMES} from '../gameThemes';
+import {useTimeout} from '../useTimeout';
+import type {Cue} from './useCue';
+
+const BUTTON_AREA_SIZE = 112;
+const FRAME_WIDTH = 6;
+
+/** Lasts `durationMs`, or else until its line ends. Its sounds play on through later steps. */
+export interface DemoStep extends Pick<Cue, 'lineId' | 'sounds'> {
+  readonly scene: ReactNode;
+  readonly durationMs?: number;
+}
+
+/** Plays the steps in order, then invites the child to start. */
+function useDemo(steps: readonly DemoStep[]) {
+  const {pianoSampler} = useServices();
+  const narrator = useNarrator();
+  const slot = usePlaybackSlot();
+  // An object, so that a restart during the first step is a change too.
+  const [position, setPosition] = useState({index: 0});
+  const step = steps[position.index];
+  const advance = () => setPosition({index: position.index + 1});
+
+  function restart() {
+    slot.stop();
+    setPosition({index: 0});
+  }
+
+  const playStep = useEffectEvent(() => {
+    if (!step) {
+      narrator.speak(['gameStart']);
+      return;
+    }
+    if (step.sounds) {
+      slot.hold(pianoSampler.playSequence(step.sounds));
+    }
+    if (step.lineId) {
+      narrator.speak([step.lineId], advance);
+    }
+  });
+  const [isInBackground, setIsInBackground] = useState(false);
+  useLifecycleListener(state => setIsInBackground(state === 'background'));
+  useEffect(() => {
+    if (!isInBackground) {
+      playStep();
+    }
+  }, [isInBackground, position]);
+  useTimeout(
+    isInBackground ? null : (step?.durationMs ?? null),
+    advance,
+    position,
+  );
+
+  return {scene: (step ?? getItemAt(steps, steps.length - 1)).scene, restart};
+}
+
+interface GameExplanationProps {
+  gameId: GameId;
+  steps: readonly DemoStep[];
+  onStart(): void;
+}
+
+/** Shows the game playing itself, in a scaled-down copy of its scene. */
+export function GameExplanation({
+  gameId,
+  steps,
+  onStart,
+}: GameExplanationProps) {
+  const {t} = useTranslation();
+  const {
+    width,
+    height,
+    insets,
+    contentWidth,
+    contentHeight,
+    isPortrait,
+    scale,
+  } = useLayout();
+  const {scene, restart} = useDemo(steps);
+  const {guideCharacter, palette} = GAME_THEMES[gameId];
+  const buttonAreaSize = BUTTON_AREA_SIZE * scale;
+  const availableWidth = contentWidth - (isPortrait ? 0 : buttonAreaSize);
+  const availableHeight =
+    contentHeight -
+    (HEADER_HEIGHT + SPACING.xxl) * scale -
+    (isPortrait ? buttonAreaSize : 0);
+  const sceneScale = Math.min(availableWidth / width, availableHeight / height);
+
+  return (
+    <>
+      <Scenery characterKey={guideCharacter} variant="calm" />
+      <ChildHeader
+        color={palette.strong}
+        title={t(`games.names.${gameId}`)}
+        isTitleCentered
+        onHearAgain={restart}
+      />
+      <View
+        style={[
+          styles.content,
+          !isPortrait && styles.row,
+          {paddingBottom: insets.bottom, gap: SPACING.lg * scale},
+        ]}>
+        <View
+          aria-hidden
+          style={[
+            styles.frame,
+            {
+              width: width * sceneScale + 2 * FRAME_WIDTH,
+              height: height * sceneScale + 2 * FRAME_WIDTH,
+              borderRadius: RADII.card * scale,
+              boxShadow: getShadow(palette.dark),
+            },
+          ]}>
+          <View
+            style={[
+              styles.scene,
+              {width, height, transform: [{scale: sceneScale}]},
+            ]}>
+            {scene}
+          </View>
+        </View>
+        <PrimaryButton icon="play" label={t('games.start')} onPress={onStart} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  row: {flexDirection: 'row'},
+  frame: {
+    overflow: 'hidden',
+    borderWidth: FRAME_WIDTH,
+    borderColor: COLORS.white,
+    pointerEvents: 'none',
+  },
+  scene: {position: 'absolute', top: 0, left: 0, transformOrigin: 'top left'},
+});
