@@ -6,8 +6,9 @@ import {
 import {CENTS_PER_SEMITONE} from './detector/frequency';
 import {
   findSingleNoteHz,
-  FIRST_UNEXPECTED_STAGE_INDEX,
   isNoteStruck,
+  PITCH_STAGE_INDEX,
+  UNEXPECTED_NOTE_STAGE_INDEX,
 } from './detector/noteDecision';
 import {analyzeOnset, type OnsetAnalysis} from './detector/onsetAnalysis';
 import {createOnsetTracker, type OnsetSnapshot} from './detector/onsetTracker';
@@ -47,12 +48,15 @@ export function createNoteDetector({
   onPitch,
 }: NoteDetectorOptions): NoteDetector {
   const history = createReportHistory();
-  const tuning = createTuningTracker(tuningOffsetCents / CENTS_PER_SEMITONE);
+  const tuningTracker = createTuningTracker(
+    tuningOffsetCents / CENTS_PER_SEMITONE,
+  );
   let consumedSampleCount = 0;
   let lastPitchTimeMs = -Infinity;
 
-  function reportNote(analysis: OnsetAnalysis, {midi, pitch}: Candidate): void {
-    tuning.addNote(midi, pitch);
+  function reportNote(analysis: OnsetAnalysis, candidate: Candidate): void {
+    const {midi} = candidate;
+    tuningTracker.addNote(candidate, history.listExpectedNotes(analysis));
     history.addReport(analysis, midi);
     onNoteOn({
       midi,
@@ -68,9 +72,9 @@ export function createNoteDetector({
       if (!history.canReport(analysis, midi)) {
         continue;
       }
-      const offset = tuning.getOffset();
-      const candidate = fitExpectedCandidate(analysis, midi, offset);
-      if (isNoteStruck(analysis, candidate, expectedNotes)) {
+      const tuning = tuningTracker.getTuning();
+      const candidate = fitExpectedCandidate(analysis, midi, tuning);
+      if (candidate && isNoteStruck(analysis, candidate, expectedNotes)) {
         reportNote(analysis, candidate);
       }
     }
@@ -78,7 +82,7 @@ export function createNoteDetector({
 
   function reportUnexpectedNotes(analysis: OnsetAnalysis): void {
     const expectedNotes = history.listExpectedNotes(analysis);
-    const offset = tuning.getOffset();
+    const {offset} = tuningTracker.getTuning();
     for (const candidate of listUnexpectedCandidates(
       analysis,
       expectedNotes,
@@ -105,7 +109,7 @@ export function createNoteDetector({
     const {stageIndex, onset} = snapshot;
     const isPitchDue =
       onPitch !== undefined &&
-      stageIndex === FIRST_UNEXPECTED_STAGE_INDEX &&
+      stageIndex === PITCH_STAGE_INDEX &&
       onset.timeMs >= lastPitchTimeMs;
     if (!isPitchDue && !history.isOpen(snapshot)) {
       return;
@@ -116,7 +120,7 @@ export function createNoteDetector({
     }
     reportExpectedNotes(analysis);
     if (
-      stageIndex >= FIRST_UNEXPECTED_STAGE_INDEX &&
+      stageIndex === UNEXPECTED_NOTE_STAGE_INDEX &&
       history.isOpen(analysis)
     ) {
       reportUnexpectedNotes(analysis);

@@ -2,9 +2,7 @@ import {convertHzToPitch} from './frequency';
 import {fitHarmonicSeries, type SeriesFit} from './harmonicSeries';
 import type {OnsetAnalysis} from './onsetAnalysis';
 import {findPitchNear} from './pitchSalience';
-
-/** In semitones: every pitch belongs to one key. */
-const KEY_RADIUS = 0.5;
+import type {Tuning} from './tuningTracker';
 
 /** A key that the onset may have come from. */
 export interface Candidate extends SeriesFit {
@@ -24,14 +22,16 @@ export function fitCandidate(
   return {...fit, pitch, midi: Math.round(pitch - tuningOffset)};
 }
 
+/** Returns undefined when the best fit near `midi` belongs to a neighbouring key. */
 export function fitExpectedCandidate(
   analysis: OnsetAnalysis,
   midi: number,
-  tuningOffset: number,
-): Candidate {
-  const keyPitch = midi + tuningOffset;
-  const pitch = findPitchNear(analysis.salience, keyPitch, KEY_RADIUS);
-  return {...fitCandidate(analysis, pitch, tuningOffset), midi};
+  {offset, keyRadius}: Tuning,
+): Candidate | undefined {
+  const pitch = findPitchNear(analysis.salience, midi + offset, keyRadius);
+  const candidate = fitCandidate(analysis, pitch, offset);
+  const distance = Math.abs(candidate.pitch - offset - midi);
+  return distance <= keyRadius ? {...candidate, midi} : undefined;
 }
 
 /** Returns the other keys that the spectrum suggests, most salient first. */

@@ -1,41 +1,48 @@
-import layers from './classifierWeights.json';
+import networks from './classifierWeights.json';
 
 interface Layer {
   /** Converts the integer weights to real ones. */
   readonly scale: number;
   readonly biases: readonly number[];
-  /** One row an input, one column an output. */
+  /** One row an output, one column an input. */
   readonly weights: readonly (readonly number[])[];
 }
 
-/** Inputs are rounded to integers too: an engine without a JIT multiplies those much faster. */
+/** Inputs are rounded to integers too, which an engine without a JIT multiplies faster. */
 const INPUT_SCALE = 128;
+/** Most candidates are plainly no note. The screening network rejects them at a fraction of the cost. */
+const SCREENING_THRESHOLD = 0.05;
+
+function computeDotProduct(
+  first: readonly number[],
+  second: readonly number[],
+): number {
+  let sum = 0;
+  for (let index = first.length - 1; index >= 0; index--) {
+    sum += (first[index] ?? 0) * (second[index] ?? 0);
+  }
+  return sum;
+}
 
 function applyLayer(
   {scale, biases, weights}: Layer,
   inputs: readonly number[],
 ): number[] {
-  const outputCount = biases.length;
-  const sums = new Int32Array(outputCount);
-  weights.forEach((row, inputIndex) => {
-    const input = Math.round(INPUT_SCALE * (inputs[inputIndex] ?? 0));
-    if (input === 0) {
-      return;
-    }
-    for (let index = 0; index < outputCount; index++) {
-      sums[index] = (sums[index] ?? 0) + input * (row[index] ?? 0);
-    }
-  });
-  return biases.map(
-    (bias, index) => bias + ((sums[index] ?? 0) * scale) / INPUT_SCALE,
+  const integerInputs = inputs.map(
+    input => Math.round(INPUT_SCALE * input) | 0,
+  );
+  return weights.map(
+    (row, index) =>
+      (biases[index] ?? 0) +
+      (computeDotProduct(row, integerInputs) * scale) / INPUT_SCALE,
   );
 }
 
-/**
- * Returns the probability that the onset is a strike of the candidate that
- * `features` describe. The model is a small perceptron that scripts/detector trains.
- */
-export function classifyNote(features: readonly number[]): number {
+/** A multilayer perceptron with ReLU between its layers and a sigmoid output. */
+function applyNetwork(
+  layers: readonly Layer[],
+  features: readonly number[],
+): number {
   let inputs = features;
   let logit = 0;
   for (const layer of layers) {
@@ -44,4 +51,15 @@ export function classifyNote(features: readonly number[]): number {
     inputs = outputs.map(output => Math.max(0, output));
   }
   return 1 / (1 + Math.exp(-logit));
+}
+
+/**
+ * Returns the probability that an onset is a strike of the candidate that
+ * `features` describe. scripts/detector writes the weights.
+ */
+export function classifyNote(features: readonly number[]): number {
+  const estimate = applyNetwork(networks.screening, features);
+  return estimate < SCREENING_THRESHOLD
+    ? estimate
+    : applyNetwork(networks.full, features);
 }

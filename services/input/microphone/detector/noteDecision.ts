@@ -8,7 +8,9 @@ import type {OnsetAnalysis} from './onsetAnalysis';
 const EXPECTED_NOTE_THRESHOLDS = [0.995, 0.98, 0.95, 0.9];
 const UNEXPECTED_NOTE_THRESHOLD = 0.95;
 /** An unexpected note costs the child a miss, and a short syllable can pass for one at earlier stages. */
-export const FIRST_UNEXPECTED_STAGE_INDEX = 2;
+export const UNEXPECTED_NOTE_STAGE_INDEX = 2;
+/** The longest window gives the most exact frequency. */
+export const PITCH_STAGE_INDEX = 3;
 
 /** A second note this probable among this many salient pitches makes a strike a chord. */
 const SECOND_NOTE_THRESHOLD = 0.5;

@@ -7,7 +7,7 @@ import {
   type PitchSalience,
 } from './pitchSalience';
 
-const SALIENT_PITCH_COUNT = 7;
+const SALIENT_PITCH_COUNT = 6;
 
 /** What all candidate notes of one snapshot share. */
 export interface OnsetAnalysis extends OnsetSnapshot, OnsetSpectrum {

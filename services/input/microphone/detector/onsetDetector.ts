@@ -10,7 +10,7 @@ const NOISE_MARGIN = 2;
 /** Changes this far below the strongest bin do not count. */
 const DYNAMIC_RANGE = 0.003;
 const FLUX_AVERAGE_WEIGHT = 0.1;
-const MIN_FLUX = 1;
+const MIN_FLUX = 2.5;
 const MIN_FLUX_TO_AVERAGE = 1.5;
 
 /**

@@ -1,20 +1,26 @@
 import {HOP_SIZE, MIN_MAGNITUDE} from './analysisFormat';
 import {PRE_ONSET_HOP_COUNT, type OnsetSnapshot} from './onsetTracker';
-import {createSpectrumAnalyzer, getMagnitude, type Spectrum} from './spectrum';
+import {
+  createSpectrumAnalyzer,
+  getMagnitude,
+  getMagnitudeAt,
+  interpolatePeakHz,
+  isPeak,
+  type Spectrum,
+} from './spectrum';
 
-const FFT_SIZE = 2048;
-/** The noise floor is a low quantile of each band of this many bins. */
-const FLOOR_BAND_BIN_COUNT = 48;
+const SHORT_FFT_SIZE = 1024;
+const LONG_FFT_SIZE = 2048;
+/** The noise floor is a low quantile of each band of this width. */
+const FLOOR_BAND_WIDTH_HZ = 240;
 const FLOOR_QUANTILE = 0.25;
 const MIN_PEAK_TO_FLOOR = 2;
 /** Below 1, so that a key that is struck again while it still sounds keeps its peaks. */
 const PRE_ONSET_WEIGHT = 0.7;
 const MAX_PEAK_COUNT = 40;
 
-const {binWidthHz, binCount, computeSpectrum} =
-  createSpectrumAnalyzer(FFT_SIZE);
-
-export const BIN_WIDTH_HZ = binWidthHz;
+const computeShortSpectrum = createSpectrumAnalyzer(SHORT_FFT_SIZE);
+const computeLongSpectrum = createSpectrumAnalyzer(LONG_FFT_SIZE);
 
 export interface SpectralPeak {
   readonly frequencyHz: number;
@@ -31,10 +37,11 @@ export interface OnsetSpectrum {
   readonly peaks: readonly SpectralPeak[];
 }
 
-function measureBandFloors({magnitudes}: Spectrum): number[] {
+function measureBandFloors({magnitudes, binWidthHz}: Spectrum): number[] {
+  const bandBinCount = FLOOR_BAND_WIDTH_HZ / binWidthHz;
   const bandFloors = [];
-  for (let start = 0; start < binCount; start += FLOOR_BAND_BIN_COUNT) {
-    const band = magnitudes.slice(start, start + FLOOR_BAND_BIN_COUNT).sort();
+  for (let start = 0; start < magnitudes.length; start += bandBinCount) {
+    const band = magnitudes.slice(start, start + bandBinCount).sort();
     bandFloors.push(band[Math.floor(FLOOR_QUANTILE * band.length)] ?? 0);
   }
   return bandFloors;
@@ -42,58 +49,59 @@ function measureBandFloors({magnitudes}: Spectrum): number[] {
 
 export function getNoiseFloor(
   bandFloors: readonly number[],
-  bin: number,
+  frequencyHz: number,
 ): number {
-  return bandFloors[Math.floor(bin / FLOOR_BAND_BIN_COUNT)] ?? MIN_MAGNITUDE;
-}
-
-export function isPeak({magnitudes}: Spectrum, bin: number): boolean {
-  const magnitude = magnitudes[bin] ?? 0;
   return (
-    magnitude > (magnitudes[bin - 1] ?? Infinity) &&
-    magnitude >= (magnitudes[bin + 1] ?? Infinity)
+    bandFloors[Math.floor(frequencyHz / FLOOR_BAND_WIDTH_HZ)] ?? MIN_MAGNITUDE
   );
 }
 
-/** Fits a parabola to the logarithmic magnitudes around the peak at `bin`. */
-export function interpolatePeakHz(spectrum: Spectrum, bin: number): number {
-  const magnitude = getMagnitude(spectrum, bin);
-  const left = Math.log(getMagnitude(spectrum, bin - 1) / magnitude);
-  const right = Math.log(getMagnitude(spectrum, bin + 1) / magnitude);
-  return (bin + (0.5 * (left - right)) / (left + right)) * binWidthHz;
-}
-
-export function computeOnsetSpectrum({samples}: OnsetSnapshot): OnsetSpectrum {
-  const onsetIndex = PRE_ONSET_HOP_COUNT * HOP_SIZE;
-  const afterLength = samples.length - onsetIndex;
-  const after = computeSpectrum(samples.subarray(onsetIndex));
-  const before = computeSpectrum(
-    samples.subarray(Math.max(0, onsetIndex - afterLength), onsetIndex),
-  );
-  const bandFloors = measureBandFloors(after);
-
-  const addedPeaks = [];
-  for (let bin = 1; bin < binCount; bin++) {
+function listAddedPeaks(
+  before: Spectrum,
+  after: Spectrum,
+  bandFloors: readonly number[],
+): SpectralPeak[] {
+  const peaks = [];
+  for (let bin = 0; bin < after.magnitudes.length; bin++) {
     if (!isPeak(after, bin)) {
       continue;
     }
+    const binHz = bin * after.binWidthHz;
     const addedMagnitude =
       getMagnitude(after, bin) -
       Math.max(
-        PRE_ONSET_WEIGHT * getMagnitude(before, bin),
-        MIN_PEAK_TO_FLOOR * getNoiseFloor(bandFloors, bin),
+        PRE_ONSET_WEIGHT * getMagnitudeAt(before, binHz),
+        MIN_PEAK_TO_FLOOR * getNoiseFloor(bandFloors, binHz),
       );
     if (addedMagnitude > 0) {
-      addedPeaks.push({bin, addedMagnitude});
+      peaks.push({bin, addedMagnitude});
     }
   }
-
-  const peaks = addedPeaks
+  return peaks
     .sort((first, second) => second.addedMagnitude - first.addedMagnitude)
     .slice(0, MAX_PEAK_COUNT)
     .map(({bin, addedMagnitude}) => ({
       frequencyHz: interpolatePeakHz(after, bin),
       weight: Math.sqrt(addedMagnitude / after.maxMagnitude),
     }));
-  return {before, after, bandFloors, peaks};
+}
+
+export function computeOnsetSpectrum({samples}: OnsetSnapshot): OnsetSpectrum {
+  const onsetIndex = PRE_ONSET_HOP_COUNT * HOP_SIZE;
+  const afterSamples = samples.subarray(onsetIndex);
+  const beforeSamples = samples
+    .subarray(0, onsetIndex)
+    .subarray(-afterSamples.length);
+  const before = computeShortSpectrum(beforeSamples);
+  const after =
+    afterSamples.length > SHORT_FFT_SIZE
+      ? computeLongSpectrum(afterSamples)
+      : computeShortSpectrum(afterSamples);
+  const bandFloors = measureBandFloors(after);
+  return {
+    before,
+    after,
+    bandFloors,
+    peaks: listAddedPeaks(before, after, bandFloors),
+  };
 }

@@ -12,7 +12,7 @@ import {createSpectrumAnalyzer, type Spectrum} from './spectrum';
 /** An onset is analysed after 64, 102, 154 and 205 ms, with more audio each time. */
 export const STAGE_HOP_COUNTS: readonly number[] = [5, 8, 12, 16];
 /** Hops that a snapshot holds from before its onset. */
-export const PRE_ONSET_HOP_COUNT = 10;
+export const PRE_ONSET_HOP_COUNT = 8;
 
 const HISTORY_HOP_COUNT = PRE_ONSET_HOP_COUNT + Math.max(...STAGE_HOP_COUNTS);
 /** Hops from an onset to the frame in which the onset detector reports it. */
@@ -51,12 +51,11 @@ export function createOnsetTracker(
   onSnapshot: (snapshot: OnsetSnapshot) => void,
 ): (chunk: Float32Array) => void {
   const resample = createResampler(sampleRate, ANALYSIS_RATE_HZ);
-  const {binCount, computeSpectrum} = createSpectrumAnalyzer(FRAME_SIZE);
-  const detectOnset = createOnsetDetector(binCount);
+  const computeSpectrum = createSpectrumAnalyzer(FRAME_SIZE);
   const history = new Float32Array(HISTORY_HOP_COUNT * HOP_SIZE);
-  const frames = new Array<Spectrum>(HISTORY_HOP_COUNT).fill(
-    computeSpectrum(history.subarray(-FRAME_SIZE)),
-  );
+  const silentFrame = computeSpectrum(history.subarray(-FRAME_SIZE));
+  const frames = new Array<Spectrum>(HISTORY_HOP_COUNT).fill(silentFrame);
+  const detectOnset = createOnsetDetector(silentFrame.magnitudes.length);
   const onsetsByHopIndex = new Map<number, Onset>();
   let lastOnsetHopIndex = -Infinity;
   let recentPeak = 0;

@@ -8,14 +8,16 @@ import {
   MIN_FREQUENCY_HZ,
 } from './analysisFormat';
 import type {OnsetAnalysis} from './onsetAnalysis';
+import {getNoiseFloor} from './onsetSpectrum';
+import {PRE_ONSET_HOP_COUNT} from './onsetTracker';
 import {
-  BIN_WIDTH_HZ,
-  getNoiseFloor,
+  getMagnitude,
+  getMagnitudeAt,
+  getNearestBin,
   interpolatePeakHz,
   isPeak,
-} from './onsetSpectrum';
-import {PRE_ONSET_HOP_COUNT} from './onsetTracker';
-import {getMagnitude, type Spectrum} from './spectrum';
+  type Spectrum,
+} from './spectrum';
 
 /** A partial's peak lies within this share of its frequency, plus `SEARCH_MARGIN_HZ`. */
 const SEARCH_TOLERANCE = 0.008;
@@ -37,9 +39,6 @@ export interface MeasuredPartial {
   /** From the predicted frequency, as a share of the search radius; 0 without a peak. */
   readonly deviation: number;
   readonly magnitude: number;
-  /** In the onset spectrum. */
-  readonly bin: number;
-  /** In the frames. */
   readonly frameBin: number;
 }
 
@@ -60,8 +59,8 @@ export function findPartial(
     return undefined;
   }
   let peakBin = 0;
-  const lastBin = Math.round(maxHz / BIN_WIDTH_HZ);
-  for (let bin = Math.round(minHz / BIN_WIDTH_HZ); bin <= lastBin; bin++) {
+  const lastBin = getNearestBin(after, maxHz);
+  for (let bin = getNearestBin(after, minHz); bin <= lastBin; bin++) {
     if (
       getMagnitude(after, bin) > getMagnitude(after, peakBin) &&
       isPeak(after, bin)
@@ -71,12 +70,10 @@ export function findPartial(
   }
   const frequencyHz =
     peakBin > 0 ? interpolatePeakHz(after, peakBin) : predictedHz;
-  const bin = Math.round(frequencyHz / BIN_WIDTH_HZ);
   return {
     frequencyHz,
     deviation: (frequencyHz - predictedHz) / radiusHz,
-    magnitude: getMagnitude(after, bin),
-    bin,
+    magnitude: getMagnitudeAt(after, frequencyHz),
     frameBin: Math.round((frequencyHz * FRAME_SIZE) / ANALYSIS_RATE_HZ),
   };
 }
@@ -146,12 +143,12 @@ export function listLevelFeatures(
   if (!partial) {
     return new Array<number>(LEVEL_FEATURE_COUNT).fill(0);
   }
-  const {magnitude, bin} = partial;
+  const {magnitude, frequencyHz} = partial;
   return [
     // Shifted, so that the zeros of an absent partial mean a very weak one.
     3 + compareLevels(magnitude, after.maxMagnitude),
-    compareLevels(magnitude, getMagnitude(before, bin)),
-    compareLevels(magnitude, getNoiseFloor(bandFloors, bin)),
+    compareLevels(magnitude, getMagnitudeAt(before, frequencyHz)),
+    compareLevels(magnitude, getNoiseFloor(bandFloors, frequencyHz)),
     partial.deviation,
     getFrameLevel(frames, ATTACK_FRAME_INDEX, partial),
     getFrameLevel(frames, frames.length - 1, partial),

@@ -2,12 +2,16 @@ import type {OnsetSnapshot} from './onsetTracker';
 
 /** Onsets this close together can be one strike: a spread chord, or a note and its echo. */
 const STRIKE_DURATION_MS = 120;
-/** Longer than an onset stays under analysis. */
-const RETENTION_MS = 500;
+/** How long a report is kept: the time that a slow child takes between the keys of a chord. */
+const RETENTION_MS = 2000;
+/** In semitones. A key this far above another has no partial of its own. */
+const OVERTONE_INTERVALS = [12, 19, 24, 28];
 
 interface Report {
   readonly midi: number;
   readonly isExpected: boolean;
+  /** The hit may have been an overtone of another key of its chord, with its own strike still to come. */
+  readonly mayBeOvertone: boolean;
   /** An onset before this time may be the strike that was reported. */
   readonly strikeEndMs: number;
 }
@@ -42,6 +46,26 @@ export function createReportHistory(): ReportHistory {
     return onset.timeMs >= closedUntilMs;
   }
 
+  function isFairMiss(snapshot: OnsetSnapshot, midi: number): boolean {
+    const isLateChordNote = reports.some(
+      report =>
+        report.midi === midi &&
+        report.mayBeOvertone &&
+        snapshot.onset.timeMs < report.strikeEndMs + RETENTION_MS,
+    );
+    return (
+      !isLateChordNote &&
+      listReports(snapshot).every(report => report.isExpected)
+    );
+  }
+
+  function listExpectedNotes(snapshot: OnsetSnapshot): number[] {
+    const hitNotes = listReports(snapshot)
+      .filter(report => report.isExpected)
+      .map(report => report.midi);
+    return [...new Set([...expectedNotes, ...hitNotes])];
+  }
+
   function closeReportedStrikes(): void {
     closedUntilMs = Math.max(
       closedUntilMs,
@@ -59,13 +83,18 @@ export function createReportHistory(): ReportHistory {
     addReport(snapshot, midi) {
       const {onset, endTimeMs} = snapshot;
       const isExpected = expectedNotes.includes(midi);
+      const mayBeOvertone =
+        isExpected &&
+        listExpectedNotes(snapshot).some(other =>
+          OVERTONE_INTERVALS.includes(midi - other),
+        );
       const strikeEndMs = Math.max(
         endTimeMs,
         onset.timeMs + STRIKE_DURATION_MS,
       );
       reports = [
         ...reports.filter(old => old.strikeEndMs > endTimeMs - RETENTION_MS),
-        {midi, isExpected, strikeEndMs},
+        {midi, isExpected, mayBeOvertone, strikeEndMs},
       ];
       if (
         isExpected &&
@@ -76,17 +105,13 @@ export function createReportHistory(): ReportHistory {
     },
     isOpen,
     canReport(snapshot, midi) {
-      const isSecondMiss =
-        expectedNotes.length > 0 &&
-        !expectedNotes.includes(midi) &&
-        listReports(snapshot).some(report => !report.isExpected);
-      return isOpen(snapshot) && !isReported(snapshot, midi) && !isSecondMiss;
+      const isMiss = expectedNotes.length > 0 && !expectedNotes.includes(midi);
+      return (
+        isOpen(snapshot) &&
+        !isReported(snapshot, midi) &&
+        (!isMiss || isFairMiss(snapshot, midi))
+      );
     },
-    listExpectedNotes(snapshot) {
-      const hitNotes = listReports(snapshot)
-        .filter(report => report.isExpected)
-        .map(report => report.midi);
-      return [...new Set([...expectedNotes, ...hitNotes])];
-    },
+    listExpectedNotes,
   };
 }

@@ -7,18 +7,12 @@ import {
 } from './analysisFormat';
 
 export interface Spectrum {
+  readonly binWidthHz: number;
   /** Real and imaginary parts, interleaved. */
   readonly complex: Float32Array;
   /** From `MIN_FREQUENCY_HZ` to `MAX_FREQUENCY_HZ`. A sinusoid of amplitude 1 has a peak of 1. */
   readonly magnitudes: Float32Array;
   readonly maxMagnitude: number;
-}
-
-export interface SpectrumAnalyzer {
-  readonly binWidthHz: number;
-  readonly binCount: number;
-  /** Applies a Hann window as long as `samples`, and pads with zeros. */
-  computeSpectrum(samples: Float32Array): Spectrum;
 }
 
 function createHannWindow(length: number): Float32Array {
@@ -29,7 +23,10 @@ function createHannWindow(length: number): Float32Array {
   );
 }
 
-export function createSpectrumAnalyzer(fftSize: number): SpectrumAnalyzer {
+/** Returns a function that applies a Hann window as long as its samples, and pads them to `fftSize`. */
+export function createSpectrumAnalyzer(
+  fftSize: number,
+): (samples: Float32Array) => Spectrum {
   const fft = new FFT(fftSize);
   const binWidthHz = ANALYSIS_RATE_HZ / fftSize;
   const binCount = Math.floor(MAX_FREQUENCY_HZ / binWidthHz);
@@ -38,7 +35,7 @@ export function createSpectrumAnalyzer(fftSize: number): SpectrumAnalyzer {
   const input = new Float32Array(fftSize);
   const output = new Float32Array(2 * fftSize);
 
-  function computeSpectrum(samples: Float32Array): Spectrum {
+  return samples => {
     const {length} = samples;
     const window = windowsByLength.get(length) ?? createHannWindow(length);
     windowsByLength.set(length, window);
@@ -61,13 +58,42 @@ export function createSpectrumAnalyzer(fftSize: number): SpectrumAnalyzer {
         maxMagnitude = magnitude;
       }
     }
-    return {complex: output.slice(0, 2 * binCount), magnitudes, maxMagnitude};
-  }
-
-  return {binWidthHz, binCount, computeSpectrum};
+    const complex = output.slice(0, 2 * binCount);
+    return {binWidthHz, complex, magnitudes, maxMagnitude};
+  };
 }
 
 /** Returns the magnitude of a bin, and `MIN_MAGNITUDE` outside the spectrum. */
 export function getMagnitude({magnitudes}: Spectrum, bin: number): number {
   return magnitudes[bin] ?? MIN_MAGNITUDE;
+}
+
+export function getNearestBin(
+  {binWidthHz}: Spectrum,
+  frequencyHz: number,
+): number {
+  return Math.round(frequencyHz / binWidthHz);
+}
+
+export function getMagnitudeAt(
+  spectrum: Spectrum,
+  frequencyHz: number,
+): number {
+  return getMagnitude(spectrum, getNearestBin(spectrum, frequencyHz));
+}
+
+export function isPeak({magnitudes}: Spectrum, bin: number): boolean {
+  const magnitude = magnitudes[bin] ?? 0;
+  return (
+    magnitude > (magnitudes[bin - 1] ?? Infinity) &&
+    magnitude >= (magnitudes[bin + 1] ?? Infinity)
+  );
+}
+
+/** Fits a parabola to the logarithmic magnitudes around the peak at `bin`. */
+export function interpolatePeakHz(spectrum: Spectrum, bin: number): number {
+  const magnitude = getMagnitude(spectrum, bin);
+  const left = Math.log(getMagnitude(spectrum, bin - 1) / magnitude);
+  const right = Math.log(getMagnitude(spectrum, bin + 1) / magnitude);
+  return (bin + (0.5 * (left - right)) / (left + right)) * spectrum.binWidthHz;
 }
