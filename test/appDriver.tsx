@@ -67,7 +67,10 @@ export function queryControl(name: string | RegExp) {
 
 export async function tap(name: string | RegExp) {
   const control = screen.getByRole(TAPPABLE_ROLES, {name});
-  await applyEvent(() => fireEvent.press(control));
+  // The block discards an async handler's promise, which may depend on the fake timers.
+  await applyEvent(() => {
+    fireEvent.press(control);
+  });
 }
 
 /** Presses Android's back button, and returns whether the app handled it. */
