@@ -14,6 +14,8 @@ export interface GateSlice {
   readonly gateBlockedUntilMs: number;
   readonly systemSheetCount: number;
   answerGate(isCorrect: boolean): void;
+  /** Ends a block that ran out while the device slept, when the monotonic clock stops. */
+  refreshGateBlock(): void;
   lockParentArea(): void;
   /**
    * Runs a call that shows a store, permission or pairing sheet. Android reports the app
@@ -54,6 +56,11 @@ export function createGateSlice({
         isParentAreaUnlocked: isCorrect,
         gateBlockedUntilMs: getBlockDeadlineMs(gateState),
       });
+    },
+
+    refreshGateBlock() {
+      const deadlineMs = getBlockDeadlineMs(readGateState());
+      set({gateBlockedUntilMs: Math.min(get().gateBlockedUntilMs, deadlineMs)});
     },
 
     lockParentArea: () => set({isParentAreaUnlocked: false}),
