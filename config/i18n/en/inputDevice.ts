@@ -77,8 +77,9 @@ export const inputDevice = {
     level: 'Sound level',
     interrupted:
       'A call or another app is using the microphone. The test carries on when it’s free.',
-    privacy:
-      'Nothing is recorded or sent. Notes are recognised on this device.',
+    privacy: 'Nothing is recorded or sent.',
+    purpose:
+      'Solfari recognises the notes on this device. Nothing is recorded or sent.',
     placement: 'Put this device on the music stand and keep the room quiet.',
     ask: 'Let Solfari hear the piano',
     allow: 'Allow the microphone',

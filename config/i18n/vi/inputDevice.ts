@@ -77,8 +77,9 @@ export const inputDevice: typeof english = {
     level: 'Mức âm thanh',
     interrupted:
       'Cuộc gọi hoặc ứng dụng khác đang dùng micrô. Khi micrô rảnh, Solfari sẽ nghe tiếp.',
-    privacy:
-      'Không ghi âm, không gửi đi đâu. Nốt nhạc được nhận biết ngay trên máy.',
+    privacy: 'Không ghi âm, không gửi đi đâu.',
+    purpose:
+      'Solfari nhận biết nốt nhạc ngay trên máy. Không ghi âm, không gửi đi đâu.',
     placement: 'Ba mẹ đặt máy lên giá nhạc và giữ phòng yên tĩnh.',
     ask: 'Cho Solfari nghe tiếng đàn',
     allow: 'Cho phép dùng micrô',

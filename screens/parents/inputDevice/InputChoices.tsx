@@ -1,19 +1,27 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Picture} from '../../../components/art/Picture';
-import {Button} from '../../../components/buttons/Button';
-import {IconWell} from '../../../components/IconWell';
+import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {COLORS, SPACING, TEAL} from '../../../config/theme';
+import {SPACING} from '../../../config/theme';
 import {INPUT_KINDS, type InputKind} from '../../../domain/input';
+import {useColumnLayout} from '../useColumnLayout';
+import {ChoiceCard, type ChoiceArrangement} from './ChoiceCard';
 
+/** In design points, as are the pictures' widths. */
 const SIDEBAR_WIDTH = 214;
-const SIDEBAR_PICTURE_WIDTH = 82;
-/** In design points. Beyond any of these limits, the choices go above the panel. */
-const SIDEBAR_LIMITS = {minWidth: 620, maxHeight: 480, maxFontScale: 1.3};
-const MAX_PICTURE_WIDTHS = {withPanel: 150, withoutPanel: 260};
+const MAX_PICTURE_WIDTHS = {
+  sidebar: {withPanel: 82, withoutPanel: 82},
+  row: {withPanel: 150, withoutPanel: 260},
+  column: {withPanel: 140, withoutPanel: 320},
+};
+
+function useArrangement(hasPanel: boolean): ChoiceArrangement {
+  const {isPortrait} = useLayout();
+  const {isSingleColumn, isTall} = useColumnLayout();
+  if (isPortrait || isSingleColumn) {
+    return 'column';
+  }
+  return hasPanel && !isTall ? 'sidebar' : 'row';
+}
 
 interface InputChoicesProps {
   /** While null, the choices fill the screen and `children` are hidden. */
@@ -28,81 +36,41 @@ export function InputChoices({
   onSelect,
   children,
 }: InputChoicesProps) {
-  const {t} = useTranslation();
-  const {contentWidth, contentHeight, scale} = useLayout();
-  const {fontScale} = useWindowDimensions();
+  const {contentWidth, contentHeight} = useLayout();
+  const {scale, gap} = useColumnLayout();
   const hasPanel = selectedKind !== null;
-  const isSidebar =
-    hasPanel &&
-    contentWidth >= SIDEBAR_LIMITS.minWidth * scale &&
-    contentHeight <= SIDEBAR_LIMITS.maxHeight * scale &&
-    fontScale <= SIDEBAR_LIMITS.maxFontScale;
-  const gap = SPACING.md * scale;
-  const tilePictureWidth = Math.min(
-    contentWidth / INPUT_KINDS.length - 3 * gap,
+  const arrangement = useArrangement(hasPanel);
+  const isSidebar = arrangement === 'sidebar';
+  const pictureWidth = Math.min(
+    arrangement === 'row'
+      ? contentWidth / INPUT_KINDS.length - 3 * gap
+      : contentWidth / 2,
     contentHeight / 2,
-    MAX_PICTURE_WIDTHS[hasPanel ? 'withPanel' : 'withoutPanel'] * scale,
+    MAX_PICTURE_WIDTHS[arrangement][hasPanel ? 'withPanel' : 'withoutPanel'] *
+      scale,
   );
-  const align = isSidebar ? 'left' : 'center';
+  const groupStyles = {
+    sidebar: {gap: SPACING.sm, width: SIDEBAR_WIDTH * scale},
+    row: [styles.row, {gap}],
+    column: {gap},
+  };
 
   return (
-    <View style={[hasPanel && styles.body, isSidebar && styles.row, {gap}]}>
-      <View
-        role="radiogroup"
-        style={
-          isSidebar
-            ? [styles.sidebar, {width: SIDEBAR_WIDTH * scale}]
-            : [styles.row, {gap}]
-        }>
-        {INPUT_KINDS.map(kind => {
-          const isSelected = kind === selectedKind;
-          const choice = t(`inputDevice.choices.${kind}`, {
-            returnObjects: true,
-          });
-          return (
-            <Button
-              key={kind}
-              role="radio"
-              isChecked={isSelected}
-              label={`${choice.title}. ${choice.description}`}
-              onPress={() => onSelect(kind)}
-              hasBorder
-              faceColor={isSelected ? TEAL.light : COLORS.white}
-              edgeColor={isSelected ? TEAL.strong : COLORS.border}
-              style={!isSidebar && styles.flexible}
-              faceStyle={isSidebar ? styles.sidebarFace : styles.tileFace}>
-              <Picture
-                name={`inputDevice/${kind}`}
-                width={
-                  isSidebar ? SIDEBAR_PICTURE_WIDTH * scale : tilePictureWidth
-                }
-              />
-              <View style={isSidebar ? styles.flexible : styles.tileText}>
-                <AppText variant={isSidebar ? 'body' : 'button'} align={align}>
-                  {choice.title}
-                </AppText>
-                <AppText
-                  variant="caption"
-                  color={COLORS.textSecondary}
-                  align={align}>
-                  {isSidebar ? choice.hint : choice.description}
-                </AppText>
-              </View>
-              {isSelected && (
-                <IconWell
-                  icon="check"
-                  size={24}
-                  color={COLORS.white}
-                  backgroundColor={TEAL.dark}
-                  style={styles.check}
-                />
-              )}
-            </Button>
-          );
-        })}
+    <View style={[styles.growing, isSidebar && styles.row, {gap}]}>
+      <View role="radiogroup" style={groupStyles[arrangement]}>
+        {INPUT_KINDS.map(kind => (
+          <ChoiceCard
+            key={kind}
+            kind={kind}
+            arrangement={arrangement}
+            pictureWidth={pictureWidth}
+            isSelected={kind === selectedKind}
+            onPress={() => onSelect(kind)}
+          />
+        ))}
       </View>
       {hasPanel && (
-        <View style={[isSidebar ? styles.flexible : styles.body, {gap}]}>
+        <View style={[isSidebar ? styles.flexible : styles.growing, {gap}]}>
           {children}
         </View>
       )}
@@ -111,16 +79,7 @@ export function InputChoices({
 }
 
 const styles = StyleSheet.create({
-  body: {flexGrow: 1},
+  growing: {flexGrow: 1},
   row: {flexDirection: 'row'},
   flexible: {flex: 1},
-  sidebar: {gap: SPACING.sm},
-  sidebarFace: {flexDirection: 'row', gap: SPACING.xs, padding: SPACING.xs},
-  tileFace: {
-    justifyContent: 'flex-start',
-    gap: SPACING.xs,
-    padding: SPACING.md,
-  },
-  tileText: {alignSelf: 'stretch'},
-  check: {position: 'absolute', top: -6, right: -6},
 });

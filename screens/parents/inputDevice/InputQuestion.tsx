@@ -32,7 +32,7 @@ export function InputQuestion({
   const {scale} = useLayout();
   if (isWelcome) {
     return (
-      <View>
+      <View style={styles.welcome}>
         <AppText role="heading" variant="heading" align="center">
           {t('inputDevice.welcome', {name: profile.name})}
         </AppText>
@@ -95,6 +95,7 @@ export function InputQuestion({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  welcome: {flexGrow: 1, justifyContent: 'center'},
   flexible: {flex: 1},
   face: {flexDirection: 'row', gap: 6, paddingHorizontal: 6},
 });

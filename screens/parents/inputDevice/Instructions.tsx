@@ -1,14 +1,16 @@
-import type {ComponentProps, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Picture} from '../../../components/art/Picture';
-import {useLayout} from '../../../components/layout/LayoutContext';
+import {Picture, type PictureName} from '../../../components/art/Picture';
 import {SPACING, TEAL} from '../../../config/theme';
+import {useColumnLayout} from '../useColumnLayout';
 
-const PICTURE_WIDTHS = {phone: 150, tablet: 250};
+/** In design points. */
+const MAX_PICTURE_WIDTHS = {short: 170, tall: 270};
+const MAX_TEXT_WIDTH = 340;
 
 interface InstructionsProps {
-  picture: ComponentProps<typeof Picture>['name'];
+  picture: PictureName;
   /** Numbered in order, above `children`. */
   steps?: readonly string[];
   children?: ReactNode;
@@ -19,14 +21,17 @@ export function Instructions({
   steps = [],
   children,
 }: InstructionsProps) {
-  const {scale} = useLayout();
+  const {scale, textScale, gap, isTall} = useColumnLayout();
   return (
-    <View style={[styles.columns, {gap: SPACING.md * scale}]}>
-      <Picture
-        name={picture}
-        width={PICTURE_WIDTHS[scale > 1 ? 'tablet' : 'phone']}
-      />
-      <View style={styles.text}>
+    <View style={[styles.columns, {gap}]}>
+      <View
+        style={[
+          styles.picture,
+          {maxWidth: MAX_PICTURE_WIDTHS[isTall ? 'tall' : 'short'] * scale},
+        ]}>
+        <Picture name={picture} />
+      </View>
+      <View style={[styles.text, {maxWidth: MAX_TEXT_WIDTH * textScale}]}>
         {steps.map((step, index) => (
           <View key={step} style={styles.step}>
             <AppText variant="badge" color={TEAL.dark}>
@@ -37,14 +42,21 @@ export function Instructions({
             </AppText>
           </View>
         ))}
-        {children}
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},
+  columns: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  picture: {width: '38%', aspectRatio: 10 / 7},
   text: {flex: 1, gap: SPACING.xs},
+  actions: {gap: SPACING.sm, marginTop: SPACING.xs},
   step: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
 });

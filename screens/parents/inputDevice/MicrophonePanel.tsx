@@ -20,7 +20,7 @@ function RequestSection({onRequest}: {onRequest(): void}) {
   return (
     <Section icon="mic" title={t('inputDevice.mic.ask')}>
       <Instructions picture="inputDevice/mic">
-        <SectionText>{t('inputDevice.mic.privacy')}</SectionText>
+        <SectionText>{t('inputDevice.mic.purpose')}</SectionText>
         <TextButton label={t('inputDevice.mic.allow')} onPress={onRequest} />
       </Instructions>
     </Section>

@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, Switch, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/art/Icon';
+import {Button} from '../../../components/buttons/Button';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Pill} from '../../../components/Pill';
-import {COLORS, PALETTES, SPACING, TEAL} from '../../../config/theme';
+import {COLORS, PALETTES, RADII, SPACING, TEAL} from '../../../config/theme';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppStore} from '../../../store/AppStoreContext';
 import {useInputStatus} from '../../input/useInputStatus';
@@ -16,6 +17,7 @@ import {
   Footnote,
   SearchingSection,
   Section,
+  SectionColumn,
   SectionGrid,
   SectionText,
 } from './Section';
@@ -68,22 +70,28 @@ function SoundSection() {
   const updateSettings = useAppStore(state => state.updateSettings);
   return (
     <Section icon="speaker" title={t('inputDevice.midi.sound')}>
-      <View style={styles.switchRow}>
+      <Button
+        role="switch"
+        isChecked={playsKeySounds}
+        label={t('inputDevice.midi.keySounds')}
+        hint={t('inputDevice.midi.keySoundsHint')}
+        onPress={() => updateSettings({playsMidiKeySounds: !playsKeySounds})}
+        radius={RADII.tile}
+        edgeColor={playsKeySounds ? TEAL.strong : COLORS.border}
+        faceStyle={styles.switchRow}>
         <View style={styles.switchLabel}>
-          <AppText variant="paragraph">
-            {t('inputDevice.midi.keySounds')}
-          </AppText>
+          <AppText>{t('inputDevice.midi.keySounds')}</AppText>
           <SectionText>{t('inputDevice.midi.keySoundsHint')}</SectionText>
         </View>
-        <Switch
-          aria-label={t('inputDevice.midi.keySounds')}
-          value={playsKeySounds}
-          onValueChange={playsMidiKeySounds =>
-            updateSettings({playsMidiKeySounds})
-          }
-          trackColor={{true: TEAL.strong, false: COLORS.muted}}
-        />
-      </View>
+        <View aria-hidden style={styles.switchIndicator}>
+          <Switch
+            value={playsKeySounds}
+            trackColor={{true: TEAL.strong, false: COLORS.muted}}
+            ios_backgroundColor={COLORS.muted}
+            thumbColor={COLORS.white}
+          />
+        </View>
+      </Button>
       <Footnote icon="usb" text={t('inputDevice.midi.usbAudio')} />
     </Section>
   );
@@ -110,13 +118,21 @@ export function MidiPanel() {
       )}
       {status === 'disconnected' && <DisconnectedSection />}
       {status === 'ready' && <ConnectedSection />}
-      <BluetoothSection />
-      <SoundSection />
+      <SectionColumn>
+        <BluetoothSection />
+        <SoundSection />
+      </SectionColumn>
     </SectionGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  switchRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  switchRow: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  switchIndicator: {pointerEvents: 'none'},
   switchLabel: {flex: 1},
 });

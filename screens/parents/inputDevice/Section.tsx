@@ -64,6 +64,16 @@ export function SectionGrid({children}: {children: ReactNode}) {
   return <View style={[styles.grid, {gap}]}>{children}</View>;
 }
 
+/** Keeps its sections in one column of a `SectionGrid`. */
+export function SectionColumn({children}: {children: ReactNode}) {
+  const flexBasis = MIN_SECTION_WIDTH * useLayout().scale;
+  return (
+    <View style={[styles.section, {flexBasis}]}>
+      <SectionGrid>{children}</SectionGrid>
+    </View>
+  );
+}
+
 export function SectionText({children}: {children: string}) {
   return (
     <AppText variant="paragraph" color={COLORS.textSecondary}>

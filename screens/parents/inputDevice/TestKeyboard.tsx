@@ -8,7 +8,6 @@ import {spellKey} from '../../../domain/music/pitch';
 
 const WHITE_KEY_COUNT = 8;
 const MIN_HEIGHT = 88;
-const MAX_HEIGHT_RATIO = 0.45;
 
 interface TestKeyboardProps extends Pick<
   ComponentProps<typeof Keyboard>,
@@ -40,7 +39,7 @@ export function TestKeyboard({
                 WHITE_KEY_COUNT,
               )}
               width={size.width}
-              height={Math.min(size.height, size.width * MAX_HEIGHT_RATIO)}
+              height={size.height}
               targets={targets}
               pressedKeys={[]}
               accentColor={TEAL.base}
@@ -60,5 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.piano,
   },
   area: {flexGrow: 1},
-  keys: {position: 'absolute', bottom: 0},
+  keys: {position: 'absolute'},
 });
