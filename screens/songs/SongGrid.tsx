@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {RoundButton} from '../../components/buttons/RoundButton';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {Loop} from '../../components/motion/Motion';
 import {TEAL} from '../../config/theme';
 import {SONGS} from '../../content';
 import {getPieceAccess} from '../../content/pieces';
@@ -78,19 +77,18 @@ export function SongGrid({onPressSong}: {onPressSong(songId: number): void}) {
         )}
       />
       {isAtTop && (
-        <Loop preset="float" style={[styles.more, {bottom: insets.bottom}]}>
-          <RoundButton
-            icon="down"
-            iconColor={TEAL.dark}
-            edgeColor={TEAL.strong}
-            label={t('songs.more')}
-            onPress={() =>
-              listRef.current?.scrollToOffset({
-                offset: (visibleRowCount - 1) * rowHeight,
-              })
-            }
-          />
-        </Loop>
+        <RoundButton
+          style={[styles.more, {bottom: insets.bottom}]}
+          icon="down"
+          iconColor={TEAL.dark}
+          edgeColor={TEAL.strong}
+          label={t('songs.more')}
+          onPress={() =>
+            listRef.current?.scrollToOffset({
+              offset: (visibleRowCount - 1) * rowHeight,
+            })
+          }
+        />
       )}
     </>
   );

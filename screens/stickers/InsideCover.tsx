@@ -52,7 +52,7 @@ export function InsideCover({
           onPress={onAskGrownUp}
           edgeColor={COLORS.amber}
           radius={RADII.tile}
-          style={{width: 136 * scale}}
+          style={{width: 116 * scale}}
           faceStyle={[styles.row, styles.lock, {minHeight: 56 * scale}]}>
           <Picture name="props/paidLock" height={34 * scale} />
           <AppText size={12 * scale} style={styles.lockText}>
