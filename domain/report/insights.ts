@@ -1,4 +1,5 @@
 import {LESSONS_PER_LAND, LESSONS_PER_STAGE, STAGES_PER_LAND} from '../course';
+import {MIDDLE_C, SEMITONES_PER_OCTAVE} from '../music/pitch';
 import type {CountByNumber} from '../play/playSession';
 import type {AccessContext} from '../progress/access';
 import {isPassed, type ProgressById} from '../progress/pieceProgress';
@@ -22,6 +23,14 @@ export function listMostMissedNotes(
         second.missCount - first.missCount || first.midi - second.midi,
     )
     .slice(0, MAX_MISSED_NOTE_COUNT);
+}
+
+/** Stands in for the octave number, which a parent would read as a finger number. */
+export function getRegister(midi: number): 'low' | 'middle' | 'high' {
+  if (midi < MIDDLE_C) {
+    return 'low';
+  }
+  return midi < MIDDLE_C + SEMITONES_PER_OCTAVE ? 'middle' : 'high';
 }
 
 export interface StageProgress {

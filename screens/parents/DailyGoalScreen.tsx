@@ -22,11 +22,14 @@ import {NoChildrenNotice} from './NoChildrenNotice';
 import {Notice} from './Notice';
 import {ParentScreen} from './ParentScreen';
 import {ProgressBar} from './ProgressBar';
+import {TabletIllustration} from './TabletIllustration';
 import {useColumnLayout} from './useColumnLayout';
 
 const STEP_MINUTES = 5;
+/** More cards fill a tablet by themselves. */
+const MAX_PROFILES_WITH_ILLUSTRATION = 2;
 /** In design points. */
-const CHARACTER_SIZES = {compact: 84, large: 130};
+const CHARACTER_SIZES = {compact: 84, large: 140};
 
 function GoalStepper({
   profile: {id, name, dailyGoalMinutes},
@@ -73,7 +76,7 @@ interface GoalCardProps {
 
 function GoalCard({profile, isOnlyChild}: GoalCardProps) {
   const {t} = useTranslation();
-  const {gap, scale, isTall, isSingleColumn} = useColumnLayout();
+  const {gap, scale, isTall, isStacked} = useColumnLayout();
   const activeSeconds = useAppStore(
     state => state.readToday(profile.id).activeSeconds,
   );
@@ -87,7 +90,7 @@ function GoalCard({profile, isOnlyChild}: GoalCardProps) {
       edgeColor={palette.base}
       style={[
         styles.row,
-        isSingleColumn ? styles.fullWidth : styles.halfWidth,
+        isStacked ? styles.fullWidth : styles.halfWidth,
         isOnlyChild && styles.onlyCard,
         {paddingHorizontal: gap, paddingVertical: isLarge ? gap : SPACING.xs},
       ]}>
@@ -134,6 +137,9 @@ export function DailyGoalScreen() {
         </View>
       )}
       <Notice tone="info" icon="lightbulb" text={t('dailyGoal.advice')} />
+      {profiles.length <= MAX_PROFILES_WITH_ILLUSTRATION && (
+        <TabletIllustration characterKey="re" />
+      )}
     </ParentScreen>
   );
 }
@@ -144,7 +150,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: '2%',
-    rowGap: SPACING.sm,
+    rowGap: SPACING.md,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   fill: {flex: 1},

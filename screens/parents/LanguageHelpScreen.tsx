@@ -8,6 +8,7 @@ import {COLORS, PALETTES, SPACING, TEAL} from '../../config/theme';
 import {OpenSettingsButton} from './inputDevice/OpenSettingsButton';
 import {ParentScreen} from './ParentScreen';
 import {SectionCard} from './SectionCard';
+import {TabletIllustration} from './TabletIllustration';
 import {TwoColumns} from './TwoColumns';
 
 type PlatformName = 'ios' | 'android';
@@ -71,6 +72,7 @@ export function LanguageHelpScreen() {
           <Steps steps={help.voiceSteps} note={t('languageHelp.voiceNote')} />
         </SectionCard>
       </TwoColumns>
+      <TabletIllustration characterKey="mi" />
     </ParentScreen>
   );
 }

@@ -8,15 +8,17 @@ const MIN_TALL_HEIGHT = 480;
 
 /** Describes the room inside `ParentScreen`, where large text takes as much of it as a narrow window. */
 export function useColumnLayout() {
-  const {contentWidth, contentHeight, scale} = useLayout();
+  const {contentWidth, contentHeight, isPortrait, scale} = useLayout();
   const {fontScale} = useWindowDimensions();
   const textScale = scale * Math.max(1, fontScale);
+  const isNarrow = contentWidth / textScale < MIN_WIDTH_FOR_COLUMNS;
   return {
     scale,
     /** Multiplier for sizes that hold text. */
     textScale,
     gap: SPACING.md * scale,
-    isSingleColumn: contentWidth / textScale < MIN_WIDTH_FOR_COLUMNS,
+    /** Cards take the full width: they must, or there is height to spare. */
+    isStacked: isNarrow || isPortrait,
     isTall: contentHeight / scale >= MIN_TALL_HEIGHT,
   };
 }

@@ -8,7 +8,7 @@ export const languageHelp = {
   voiceTitle: 'A clearer Vietnamese voice',
   voiceNote:
     'With this voice installed, the characters speak Vietnamese more naturally, offline too. Menu names vary a little between devices.',
-  showSteps: {ios: 'For iPhone and iPad', android: 'For Android'},
+  showSteps: {ios: 'Show iPhone steps', android: 'Show Android steps'},
   ios: {
     languageNote:
       'No Language row? First add both languages in Settings › General › Language & Region.',

@@ -9,7 +9,7 @@ export const reminders = {
   notScheduled: 'No reminder is scheduled.',
   time: 'Time',
   timeLabel: 'Reminder time',
-  timeHint: 'The same time each day, such as before dinner, becomes a habit.',
+  timeHint: 'A regular time builds the habit.',
   preview: 'What you will see',
   permissionDenied:
     'Notifications are off for Solfari, so it cannot remind you. Allow them in Settings, then come back.',

@@ -10,7 +10,7 @@ export const languageHelp: typeof english = {
   voiceTitle: 'Giọng đọc tiếng Việt rõ hơn',
   voiceNote:
     'Có giọng đọc này, các bạn thú nói tự nhiên hơn, kể cả khi không có mạng. Tên mục có thể hơi khác tùy máy.',
-  showSteps: {ios: 'Cho iPhone và iPad', android: 'Cho Android'},
+  showSteps: {ios: 'Xem cho iPhone', android: 'Xem cho Android'},
   ios: {
     languageNote:
       'Nếu không thấy mục Ngôn ngữ, hãy thêm cả hai thứ tiếng trong Cài đặt › Cài đặt chung › Ngôn ngữ & Vùng.',

@@ -23,7 +23,7 @@ export const parentsHome: typeof english = {
   childCount_one: '{{count}} bé',
   childCount_other: '{{count}} bé',
   noChildren: 'Hãy thêm bé trước',
-  report: 'Thời gian, bài học, gợi ý',
+  report: 'Số phút, bài học, gợi ý',
   reminders: {
     off: 'Đang tắt',
     permissionDenied: 'Thông báo đang bị chặn',

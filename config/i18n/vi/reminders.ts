@@ -11,8 +11,7 @@ export const reminders: typeof english = {
   notScheduled: 'Chưa có lời nhắc nào được đặt.',
   time: 'Giờ nhắc',
   timeLabel: 'Giờ nhắc tập đàn',
-  timeHint:
-    'Tập vào một giờ cố định, như trước bữa tối, sẽ dễ thành thói quen.',
+  timeHint: 'Giờ cố định giúp bé có thói quen.',
   preview: 'Lời nhắc sẽ hiện như sau',
   permissionDenied:
     'Thông báo của Solfari đang tắt nên ứng dụng không nhắc được. Ba mẹ hãy cho phép trong Cài đặt rồi quay lại.',

@@ -83,6 +83,7 @@ export const report: typeof english = {
     title: 'Nốt bé hay nhầm',
     count_one: '{{count}} lần',
     count_other: '{{count}} lần',
+    registers: {low: '{{name}} thấp', middle: '{{name}}', high: '{{name}} cao'},
     none: 'Không có nốt nhầm nào trong tuần.',
     source: 'Chỉ tính đàn điện và phím trên màn hình, không tính micrô.',
   },

@@ -21,7 +21,7 @@ export function LinkCard({
   palette,
   onPress,
 }: LinkCardProps) {
-  const {scale, isTall, isSingleColumn} = useColumnLayout();
+  const {scale, isTall, isStacked} = useColumnLayout();
   const spacing = (isTall ? SPACING.md : SPACING.sm) * scale;
   return (
     <Button
@@ -31,7 +31,7 @@ export function LinkCard({
       faceColor={palette.base}
       edgeColor={palette.edge}
       edgeHeight={5}
-      style={isSingleColumn ? styles.fullWidth : styles.halfWidth}
+      style={isStacked ? styles.fullWidth : styles.halfWidth}
       faceStyle={[styles.face, {gap: spacing, paddingHorizontal: spacing}]}>
       <IconWell
         icon={icon}
@@ -48,7 +48,7 @@ export function LinkCard({
         <AppText
           variant={isTall ? 'paragraph' : 'caption'}
           color={COLORS.textOnNote}
-          numberOfLines={isTall || isSingleColumn ? 2 : 1}>
+          numberOfLines={isTall || isStacked ? 2 : 1}>
           {subtitle}
         </AppText>
       </View>

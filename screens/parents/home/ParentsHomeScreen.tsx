@@ -12,7 +12,7 @@ import {FamilyStats} from './FamilyStats';
 import {LinkCard} from './LinkCard';
 import {useLinkSubtitles} from './useLinkSubtitles';
 
-const STATS_COLUMN_WIDTH = 172;
+const STATS_COLUMN_WIDTH = 180;
 
 const LINKS = [
   {routeName: 'Profiles', icon: 'parents', palette: PALETTES.pink},
@@ -47,8 +47,8 @@ function Dashboard() {
   const {t} = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const subtitles = useLinkSubtitles();
-  const {gap, textScale, isTall, isSingleColumn} = useColumnLayout();
-  const hasStatsColumn = !isTall && !isSingleColumn;
+  const {gap, textScale, isTall, isStacked} = useColumnLayout();
+  const hasStatsColumn = !isTall && !isStacked;
   const cardGap = isTall ? gap : SPACING.sm;
 
   return (

@@ -12,6 +12,7 @@ import {OpenSettingsButton} from '../inputDevice/OpenSettingsButton';
 import {Notice} from '../Notice';
 import {ParentScreen} from '../ParentScreen';
 import {SectionCard} from '../SectionCard';
+import {TabletIllustration} from '../TabletIllustration';
 import {TwoColumns} from '../TwoColumns';
 import {ReminderSwitch} from './ReminderSwitch';
 import {useReminderSwitch} from './useReminderSwitch';
@@ -73,7 +74,7 @@ export function RemindersScreen() {
           title={t('reminders.time')}
           icon="clock"
           palette={PALETTES.la}>
-          <View style={styles.row}>
+          <View style={styles.time}>
             <TimePicker
               time={settings.time}
               language={language}
@@ -81,16 +82,14 @@ export function RemindersScreen() {
               accessibilityLabel={t('reminders.timeLabel')}
               onChange={time => updateSettings({time})}
             />
-            <AppText
-              variant="caption"
-              color={COLORS.textSecondary}
-              style={styles.text}>
+            <AppText variant="caption" color={COLORS.textSecondary}>
               {t('reminders.timeHint')}
             </AppText>
           </View>
         </SectionCard>
         <MessagePreview />
       </TwoColumns>
+      <TabletIllustration characterKey="do" />
     </ParentScreen>
   );
 }
@@ -101,6 +100,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+  },
+  time: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
   },
   text: {flex: 1},
   noticeAction: {maxWidth: '45%'},

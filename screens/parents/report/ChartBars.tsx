@@ -13,8 +13,15 @@ export const GOAL_LINE_STYLE = {
 const GRID_LINE_STYLE = {stroke: COLORS.border, strokeWidth: 3} as const;
 const BAR_WIDTH_FRACTION = 0.66;
 const BAR_RADIUS = 9;
-/** A day without practice keeps a sliver of a bar. */
 const MIN_HEIGHT_FRACTION = 0.02;
+
+/** A day without practice keeps a sliver of a bar. */
+export function getBarFraction(
+  {minutes}: DaySummary,
+  axisMaximum: number,
+): number {
+  return Math.max(minutes / axisMaximum, MIN_HEIGHT_FRACTION);
+}
 
 export function formatPercent(fraction: number): `${number}%` {
   return `${fraction * 100}%`;
@@ -49,9 +56,7 @@ export function ChartBars({days, goalMinutes, axisMaximum}: ChartBarsProps) {
         <Rect
           key={day.date}
           x={formatPercent((dayIndex + barOffset) / days.length)}
-          y={formatPercent(
-            1 - Math.max(day.minutes / axisMaximum, MIN_HEIGHT_FRACTION),
-          )}
+          y={formatPercent(1 - getBarFraction(day, axisMaximum))}
           width={formatPercent(BAR_WIDTH_FRACTION / days.length)}
           height="110%"
           rx={BAR_RADIUS}

@@ -35,7 +35,10 @@ export function ChildTabs({report, tabStyle}: ChildTabsProps) {
         faceStyle={[styles.face, {padding: 6 * scale, gap: 6 * scale}]}>
         <Avatar characterKey={profile.avatarCharacter} size={40 * scale} />
         <View style={styles.text}>
-          <AppText numberOfLines={1}>{profile.name}</AppText>
+          {/* Vietnamese siblings share the start of their names. */}
+          <AppText numberOfLines={1} ellipsizeMode="middle">
+            {profile.name}
+          </AppText>
           <View style={styles.details}>
             <AppText variant="caption" color={COLORS.textSecondary}>
               {minutes}

@@ -8,7 +8,7 @@ import {calculateAxisMaximum} from '../../../domain/report/chartAxis';
 import type {DaySummary} from '../../../domain/report/weekSummary';
 import {useColumnLayout} from '../useColumnLayout';
 import {getWeekdayKey} from '../weekdays';
-import {ChartBars, formatPercent} from './ChartBars';
+import {ChartBars, formatPercent, getBarFraction} from './ChartBars';
 
 /** In design points. */
 const AXIS_WIDTH = 26;
@@ -43,7 +43,7 @@ function DayColumn({day, isoWeekday, axisMaximum}: DayColumnProps) {
         style={[
           styles.bar,
           day.isGoalReached && styles.checkedBar,
-          {height: formatPercent(day.minutes / axisMaximum)},
+          {height: formatPercent(getBarFraction(day, axisMaximum))},
         ]}>
         {day.isGoalReached && (
           <IconWell

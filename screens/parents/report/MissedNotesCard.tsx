@@ -3,11 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Avatar} from '../../../components/Avatar';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {getKeyLabel} from '../../../components/music/keyLabel';
+import {getKeyName} from '../../../components/music/keyLabel';
 import {COLORS, PALETTES, SPACING} from '../../../config/theme';
 import {getPitchCharacter, spellKey} from '../../../domain/music/pitch';
 import type {CountByNumber} from '../../../domain/play/playSession';
 import {
+  getRegister,
   listMostMissedNotes,
   type MissedNote,
 } from '../../../domain/report/insights';
@@ -17,7 +18,9 @@ function MissedNoteItem({midi, missCount}: MissedNote) {
   const {t} = useTranslation();
   const {scale} = useLayout();
   const characterKey = getPitchCharacter(spellKey(midi));
-  const noteName = getKeyLabel(midi, t);
+  const noteName = t(`report.missedNotes.registers.${getRegister(midi)}`, {
+    name: getKeyName(midi, t),
+  });
   const countText = t('report.missedNotes.count', {count: missCount});
   const animalName = t(`common.characters.${characterKey}`);
   return (

@@ -27,14 +27,14 @@ export function StatCard({statName, label, value, children}: StatCardProps) {
   const {icon, palette} = STAT_STYLES[statName];
   const padding = {
     paddingHorizontal: 10 * scale,
-    paddingVertical: (isTall ? SPACING.md : SPACING.xs) * scale,
+    paddingVertical: (isTall ? SPACING.sm : SPACING.xs) * scale,
   };
   return (
     <Card accessible style={[styles.card, padding]}>
       <View style={styles.row}>
         <IconWell
           icon={icon}
-          size={isTall ? 44 : 34}
+          size={isTall ? 40 : 34}
           color={palette.dark}
           backgroundColor={palette.light}
         />

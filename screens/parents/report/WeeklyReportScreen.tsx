@@ -16,8 +16,9 @@ import {WeekStats} from './WeekStats';
 import {WeekSwitcher} from './WeekSwitcher';
 
 /** In design points. */
-const TAB_WIDTH = 140;
+const MIN_TAB_WIDTH = 140;
 const STATS_WIDTH = 196;
+const TAB_WIDTH_FRACTION = 0.21;
 
 function LocalDataNote() {
   const {t} = useTranslation();
@@ -36,11 +37,14 @@ function LocalDataNote() {
 }
 
 function WeekOverview({report}: {report: WeeklyReport}) {
-  const {isPortrait} = useLayout();
-  const {gap, scale, textScale, isSingleColumn, isTall} = useColumnLayout();
-  const tabWidth = TAB_WIDTH * textScale;
+  const {contentWidth} = useLayout();
+  const {gap, scale, textScale, isStacked, isTall} = useColumnLayout();
+  const tabWidth = Math.max(
+    MIN_TAB_WIDTH * textScale,
+    contentWidth * TAB_WIDTH_FRACTION,
+  );
 
-  if (isPortrait || isSingleColumn) {
+  if (isStacked) {
     return (
       <>
         <View role="radiogroup" style={[styles.wrappingRow, {gap}]}>

@@ -12,10 +12,14 @@ async function openParentsHome(app: PreviewDriver, options: PreviewOptions) {
   await app.openParentArea();
 }
 
-async function scrollToTip({page, t}: PreviewDriver) {
+async function scrollToHeading(
+  {page}: PreviewDriver,
+  name: string,
+  block: 'start' | 'end',
+) {
   await page
-    .getByRole('heading', {name: t('report.tipTitle')})
-    .evaluate(heading => heading.scrollIntoView());
+    .getByRole('heading', {name})
+    .evaluate((heading, options) => heading.scrollIntoView(options), {block});
 }
 
 scene('parent area of a family', async ({app, capture}) => {
@@ -43,9 +47,10 @@ scene('parent area of a family', async ({app, capture}) => {
   await capture('report');
   await app.tap(t('report.previousWeek'));
   await capture('report-earlier-week');
-  await scrollToTip(app);
+  await scrollToHeading(app, t('report.tipTitle'), 'start');
   await capture('report-insights');
   await app.tap(/^Leo, /);
+  await scrollToHeading(app, t('report.chart.title'), 'end');
   await capture('report-first-week');
   await app.tap(t('common.back'));
 
@@ -69,7 +74,7 @@ scene('parent area of a new child', async ({app, capture}) => {
 
   await app.tap(t('parentsHome.links.WeeklyReport'));
   await capture('report-first-week-empty');
-  await scrollToTip(app);
+  await scrollToHeading(app, t('report.tipTitle'), 'start');
   await capture('report-insights-new-child');
   await app.tap(t('common.back'));
 
