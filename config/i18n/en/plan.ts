@@ -13,7 +13,7 @@ export const plan = {
     stickers: 'All {{total}} stickers',
   },
   freeContent:
-    'Always free: land 1 ({{lessonCount}} lessons), {{songCount}} songs, {{gameCount}} games, {{stickerCount}} stickers.',
+    'Always free: land 1 ({{lessonCount}} lessons), {{songCount}}\u00a0songs, {{gameCount}}\u00a0games, {{stickerCount}}\u00a0stickers.',
   landOrder:
     'Each land opens when your child finishes the one before. Every song is open now.',
   landOrderAdvice:
@@ -48,10 +48,10 @@ export const plan = {
       'Renews automatically until you cancel in your store account’s subscriptions, at least 24 hours before the next charge.',
     replacement: 'It replaces your current subscription.',
     lifetime:
-      'One payment of {{price}} for every child in the family. It never renews, so there is nothing to cancel.',
+      'One payment of {{price}} for every child in the family. It never renews.',
   },
   lifetimeWarning:
-    'Lifetime does not stop your subscription. Cancel it in Manage subscription, or you will pay for both.',
+    'Lifetime does not stop your subscription. Cancel it, or you will pay for both.',
   noOffers: 'The store has no other plan for this account.',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
@@ -90,7 +90,7 @@ export const plan = {
   active: {
     lifetime: 'Every land, song and sticker, with no renewals.',
     renews: 'It renews automatically unless you cancel.',
-    renewsOn: 'It renews on {{date}} unless you cancel.',
+    renewsOn: 'It renews on {{date}}, or ends then if cancelled.',
     cancelSubscription:
       'If your subscription is still running, cancel it so that you don’t pay twice.',
     offline_one:

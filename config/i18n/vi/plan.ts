@@ -15,7 +15,7 @@ export const plan: typeof english = {
     stickers: 'Đủ {{total}} hình\u00a0dán',
   },
   freeContent:
-    'Luôn miễn phí: vùng đất 1 ({{lessonCount}} bài), {{songCount}} bài hát, {{gameCount}} trò chơi, {{stickerCount}} hình dán.',
+    'Luôn miễn phí: vùng đất 1 ({{lessonCount}} bài), {{songCount}}\u00a0bài hát, {{gameCount}}\u00a0trò chơi, {{stickerCount}}\u00a0hình dán.',
   landOrder:
     'Bé học xong một vùng đất thì vùng tiếp theo sẽ mở. Mọi bài hát đã mở sẵn.',
   landOrderAdvice:
@@ -38,7 +38,7 @@ export const plan: typeof english = {
       name: 'Trọn đời',
       period: 'trả một lần',
       buy: 'Mua với giá {{price}}',
-      active: 'Gói trọn đời đang hoạt động',
+      active: 'Đã có gói trọn đời',
     },
   },
   trial: '{{days}} ngày miễn phí',
@@ -50,10 +50,10 @@ export const plan: typeof english = {
       'Gói tự gia hạn, trừ khi ba mẹ hủy ở mục Gói đăng ký của cửa hàng ít nhất 24 giờ trước kỳ thanh toán.',
     replacement: 'Gói này thay cho gói đang dùng.',
     lifetime:
-      'Trả {{price}} một lần cho tất cả các bé trong nhà. Gói không gia hạn nên không cần hủy.',
+      'Trả {{price}} một lần cho tất cả các bé trong nhà. Gói không tự gia hạn.',
   },
   lifetimeWarning:
-    'Gói trọn đời không tự dừng gói đang dùng. Ba mẹ hãy hủy ở Quản lý gói đăng ký để không trả cả hai.',
+    'Gói trọn đời không tự dừng gói đang dùng. Ba mẹ cần hủy gói cũ.',
   noOffers: 'Cửa hàng không có gói nào khác cho tài khoản này.',
   restore: 'Khôi phục gói',
   manage: 'Quản lý gói đăng ký',
@@ -78,7 +78,7 @@ export const plan: typeof english = {
   },
   waiting: 'Đang chờ cửa hàng xác nhận…',
   outcomes: {
-    purchased: 'Cảm ơn ba mẹ! Gói đã mở cho tất cả các bé.',
+    purchased: 'Cảm ơn ba mẹ! Gói học đã mở.',
     restored: 'Đã khôi phục gói. Tiến độ học lưu riêng trên từng máy.',
     pending:
       'Đang chờ duyệt hoặc thanh toán. Gói sẽ tự mở khi cửa hàng xác nhận.',
@@ -92,7 +92,7 @@ export const plan: typeof english = {
   active: {
     lifetime: 'Đủ mọi vùng đất, bài hát và hình dán, không cần gia hạn.',
     renews: 'Gói tự gia hạn nếu ba mẹ không hủy.',
-    renewsOn: 'Gói tự gia hạn vào ngày {{date}} nếu ba mẹ không hủy.',
+    renewsOn: 'Ngày {{date}} gói sẽ tự gia hạn, hoặc kết thúc nếu đã hủy.',
     cancelSubscription:
       'Nếu gói đăng ký cũ vẫn còn, ba mẹ hãy hủy để không trả tiền hai lần.',
     offline_one:

@@ -74,7 +74,7 @@ export function BenefitGallery() {
     <View style={isTall ? styles.rows : styles.tiles}>
       {BENEFITS.map(benefit => (
         <View key={benefit.key} style={isTall ? styles.row : styles.tile}>
-          <AppText variant="badge" align="center">
+          <AppText variant="badge" align="center" style={styles.label}>
             {t(`plan.benefits.${benefit.key}`, {total: benefit.total})}
           </AppText>
           <BenefitPictures benefit={benefit} />
@@ -85,7 +85,8 @@ export function BenefitGallery() {
 }
 
 const styles = StyleSheet.create({
-  rows: {gap: SPACING.md},
+  label: {paddingHorizontal: SPACING.xs},
+  rows: {gap: SPACING.xl},
   row: {gap: SPACING.xs},
   tiles: {flexDirection: 'row', gap: SPACING.xs},
   tile: {

@@ -42,7 +42,14 @@ function PlanPanel() {
   const {status, activeType} = usePlanSummary();
   const [isChangingPlan, setIsChangingPlan] = useState(false);
   useBackInterceptor(isChangingPlan, () => setIsChangingPlan(false));
+  const dismissOutcome = useAppStore(state => state.dismissBillingOutcome);
   const showsOffers = activeType === null || isChangingPlan;
+
+  function startPlanChange() {
+    dismissOutcome();
+    setIsChangingPlan(true);
+  }
+
   return (
     <>
       {(status === 'lapsed' || status === 'unverified') && (
@@ -57,7 +64,7 @@ function PlanPanel() {
       ) : (
         <ActivePlanPanel
           productType={activeType}
-          onChangePlan={() => setIsChangingPlan(true)}
+          onChangePlan={startPlanChange}
         />
       )}
       <PlanLinks showsManagement={showsOffers} />
@@ -76,7 +83,10 @@ function PlanBody() {
         {gap: SPACING.md * scale},
       ]}>
       <PlanShowcase
-        style={hasTwoColumns ? styles.showcaseColumn : styles.stackedShowcase}
+        style={[
+          hasTwoColumns ? styles.showcaseColumn : styles.stackedShowcase,
+          hasTwoColumns && !isTall && styles.unstretched,
+        ]}
       />
       <View
         style={[
@@ -111,7 +121,9 @@ const styles = StyleSheet.create({
   body: {flexGrow: 1},
   columns: {flexDirection: 'row'},
   showcaseColumn: {flex: 1},
+  // A notice can make the other column taller than a phone's window.
+  unstretched: {alignSelf: 'flex-start'},
   stackedShowcase: {flexGrow: 1},
-  widePanel: {flex: 1.3, justifyContent: 'space-between'},
+  widePanel: {flex: 1.3},
   narrowPanel: {flex: 0.75},
 });

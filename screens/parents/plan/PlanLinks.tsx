@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     columnGap: SPACING.sm,
+    marginTop: 'auto',
   },
   link: {minHeight: TOUCH_TARGETS.parent, justifyContent: 'center'},
   label: {textDecorationLine: 'underline'},
