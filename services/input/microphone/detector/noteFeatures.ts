@@ -22,6 +22,7 @@ const OTHER_PARTIAL_NUMBERS = [
   ...[5, 7, 9, 11, 13, 15].map(numerator => numerator / 2),
   ...[1, 2, 4, 5].map(numerator => numerator / 3),
   ...[1, 3, 5, 7].map(numerator => numerator / 4),
+  ...[7, 8, 10, 11].map(numerator => numerator / 3),
 ];
 
 /** In semitones: the keys that share the most partials with a candidate. */

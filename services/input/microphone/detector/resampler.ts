@@ -24,6 +24,11 @@ export function createResampler(
   inputRateHz: number,
   outputRateHz: number,
 ): (chunk: Float32Array) => Float32Array {
+  if (!Number.isFinite(inputRateHz) || inputRateHz <= 0) {
+    throw new RangeError(
+      `inputRateHz is ${inputRateHz}; it must be a positive number`,
+    );
+  }
   const step = inputRateHz / outputRateHz;
   const cutoff = Math.min(1, 1 / step);
   const halfLength = Math.ceil(ZERO_CROSSING_COUNT / cutoff);
