@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {COLORS} from '../../config/theme';
 
 export const DOUBLE_TAP_WINDOW_MS = 350;
 
@@ -47,5 +48,6 @@ export function DoubleTapGuard({
 const styles = StyleSheet.create({
   content: {flex: 1, overflow: 'hidden'},
   overlay: {...StyleSheet.absoluteFill, zIndex: 2, pointerEvents: 'box-none'},
-  blocked: {pointerEvents: 'box-only'},
+  // On Android, gesture-handler passes touches through a view that has no background.
+  blocked: {pointerEvents: 'box-only', backgroundColor: `${COLORS.white}01`},
 });
