@@ -10,7 +10,8 @@ interface ScreenContentProps {
 /** Keeps screen readers out of what a sheet covers: Android does not honour `aria-modal`. */
 export function ScreenContent({isCovered, children}: ScreenContentProps) {
   return (
-    <View aria-hidden={isCovered} style={styles.content}>
+    // If it were collapsible, each change of `aria-hidden` would reparent the screen's native views.
+    <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
       {children}
     </View>
   );
