@@ -1,7 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {getPictureName} from './art/getPictureName';
 import {Picture} from './art/Picture';
-
-const STAR_NUMBERS = [1, 2, 3];
 
 /** Three star slots in a shallow arc. Decorative: its holder's label gives the count. */
 export function StarRow({
@@ -12,21 +10,9 @@ export function StarRow({
   starSize: number;
 }) {
   return (
-    <View style={styles.row}>
-      {STAR_NUMBERS.map(starNumber => (
-        <Picture
-          key={starNumber}
-          name={
-            starNumber <= starCount ? 'props/starSmall' : 'props/starSmallEmpty'
-          }
-          width={starSize}
-          style={starNumber !== 2 && {marginTop: starSize * 0.14}}
-        />
-      ))}
-    </View>
+    <Picture
+      name={getPictureName(`props/starRow${starCount}`)}
+      width={3 * starSize}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-start'},
-});

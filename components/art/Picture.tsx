@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Image,
   type ImageResizeMode,
@@ -32,7 +33,7 @@ function calculateSize(
 }
 
 /** A decorative illustration from art/. Without `width` and `height` it fills its parent. */
-export function Picture({
+export const Picture = memo(function PictureView({
   name,
   width,
   height,
@@ -51,4 +52,4 @@ export function Picture({
       style={[calculateSize(aspectRatio, width, height), style]}
     />
   );
-}
+});
