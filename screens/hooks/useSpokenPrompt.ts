@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useShallow} from 'zustand/react/shallow';
 import type {NarrationLineId} from '../../content/narration';
 import {useNarrator} from './useNarrator';
 
@@ -12,16 +13,21 @@ export function useSpokenPrompt(
   isEnabled = true,
 ): () => void {
   const narrator = useNarrator();
-  const isAudible = useIsFocused() && isEnabled;
-  const speakPrompt = () => narrator.speak(lineIds);
-  const handlePromptChange = useEffectEvent(speakPrompt);
-  const promptKey = lineIds.join();
+  // Keeps its identity while the ids are the same.
+  const stableLineIds = useShallow((ids: typeof lineIds) => ids)(lineIds);
+  const speakPrompt = useCallback(
+    () => narrator.speak(stableLineIds),
+    [narrator, stableLineIds],
+  );
 
-  useEffect(() => {
-    if (isAudible) {
-      handlePromptChange();
-    }
-  }, [isAudible, promptKey]);
+  // `useIsFocused` would re-render the whole screen whenever another one opens over it.
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled) {
+        speakPrompt();
+      }
+    }, [isEnabled, speakPrompt]),
+  );
 
   return speakPrompt;
 }
