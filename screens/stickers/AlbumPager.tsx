@@ -1,4 +1,10 @@
-import {useEffect, useEffectEvent, useRef, type ReactNode} from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactNode,
+} from 'react';
 import {
   ScrollView,
   View,
@@ -28,6 +34,14 @@ export function AlbumPager({
   const scrollViewRef = useRef<ScrollView>(null);
   /** The page that the scroll position shows. `pageIndex` differs from it after a tab is pressed. */
   const scrolledIndexRef = useRef<number | null>(null);
+  // The neighbours mount in a later render, so that they do not delay the current page.
+  const deferredIndex = useDeferredValue<number | null>(pageIndex, null);
+
+  function isMounted(index: number): boolean {
+    const isNeighbor =
+      deferredIndex !== null && Math.abs(index - deferredIndex) <= 1;
+    return index === pageIndex || isNeighbor;
+  }
 
   function scrollToPage() {
     scrolledIndexRef.current = pageIndex;
@@ -64,7 +78,7 @@ export function AlbumPager({
           key={land.id}
           aria-hidden={index !== pageIndex}
           style={{width, paddingLeft: insets.left}}>
-          {Math.abs(index - pageIndex) <= 1 && renderPage(land)}
+          {isMounted(index) && renderPage(land)}
         </View>
       ))}
     </ScrollView>
