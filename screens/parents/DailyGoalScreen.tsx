@@ -99,7 +99,7 @@ function GoalCard({profile, isOnlyChild}: GoalCardProps) {
         pose={isReached ? 'cheer' : 'idle'}
         size={CHARACTER_SIZES[isLarge ? 'large' : 'compact'] * scale}
       />
-      <View style={[styles.fill, {gap: isLarge ? SPACING.sm : 2}]}>
+      <View style={[styles.fill, {gap: isLarge ? SPACING.sm : SPACING.xs}]}>
         <AppText role="heading" align="center" numberOfLines={1}>
           {name}
         </AppText>

@@ -1,6 +1,9 @@
+import {useContext} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {MaxFontScaleContext} from '../../components/AppText';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {SPACING} from '../../config/theme';
+import {clamp} from '../../domain/statistics';
 
 /** In design points. */
 const MIN_WIDTH_FOR_COLUMNS = 560;
@@ -10,7 +13,8 @@ const MIN_TALL_HEIGHT = 480;
 export function useColumnLayout() {
   const {contentWidth, contentHeight, isPortrait, scale} = useLayout();
   const {fontScale} = useWindowDimensions();
-  const textScale = scale * Math.max(1, fontScale);
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const textScale = scale * clamp(fontScale, 1, maxFontScale);
   const isNarrow = contentWidth / textScale < MIN_WIDTH_FOR_COLUMNS;
   return {
     scale,

@@ -1,3 +1,6 @@
+import {inputDevice} from './inputDevice';
+import {plan} from './plan';
+import {privacy} from './privacy';
 import {profiles} from './profiles';
 
 export const parentsHome = {
@@ -7,10 +10,10 @@ export const parentsHome = {
     WeeklyReport: 'Weekly report',
     Reminders: 'Reminders',
     DailyGoal: 'Daily goal',
-    InputDevice: 'Input device',
-    LearningPlan: 'Learning Plan',
+    InputDevice: inputDevice.title,
+    LearningPlan: plan.title,
     LanguageHelp: 'Language help',
-    Privacy: 'Privacy and credits',
+    Privacy: privacy.title,
   },
   stats: {
     minutes: 'Played this week',

@@ -1,4 +1,7 @@
 import type {parentsHome as english} from '../en/parentsHome';
+import {inputDevice} from './inputDevice';
+import {plan} from './plan';
+import {privacy} from './privacy';
 import {profiles} from './profiles';
 
 export const parentsHome: typeof english = {
@@ -8,10 +11,10 @@ export const parentsHome: typeof english = {
     WeeklyReport: 'Báo cáo tuần',
     Reminders: 'Nhắc luyện tập',
     DailyGoal: 'Mục tiêu mỗi ngày',
-    InputDevice: 'Thiết bị chơi đàn',
-    LearningPlan: 'Gói học',
+    InputDevice: inputDevice.title,
+    LearningPlan: plan.title,
     LanguageHelp: 'Trợ giúp ngôn ngữ',
-    Privacy: 'Riêng tư và ghi công',
+    Privacy: privacy.title,
   },
   stats: {
     minutes: 'Tuần này đã tập',
