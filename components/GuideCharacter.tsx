@@ -80,6 +80,7 @@ export function GuideCharacter({
         {poses.map(layerPose => (
           <View
             key={layerPose}
+            testID={`pose-${layerPose}`}
             style={[styles.layer, layerPose !== pose && styles.hidden]}>
             <PoseLayer
               characterKey={characterKey}

@@ -1,6 +1,9 @@
+import {screen} from '@testing-library/react-native';
 import {getLand, getLesson, getSong} from '../content';
+import {createFakeBilling} from '../dev/billing.fake';
 import {getLandId} from '../domain/progress/access';
-import {queryControl, tap} from './appDriver';
+import {launchAsChild, queryControl, tap} from './appDriver';
+import type {TestDeviceOptions} from './testDevice';
 
 // The labels are the English ones.
 
@@ -44,4 +47,33 @@ export async function openSongDemo(songId: number) {
 /** Matches the lesson's tile, whatever its state. */
 export function getLessonLabel(lessonId: number): RegExp {
   return new RegExp(`^Lesson ${getLesson(lessonId).id}:`);
+}
+
+/** Launches with a child who has a plan and by default has just reached the lesson, and stops at its demo. */
+export async function launchAtDemo(
+  lessonId: number,
+  passedLessonCount = lessonId - 1,
+  options: TestDeviceOptions = {},
+) {
+  const device = await launchAsChild({
+    children: [{name: 'Mai', passedLessonCount}],
+    billing: createFakeBilling('yearly'),
+    ...options,
+  });
+  await openLessonDemo(lessonId);
+  return device;
+}
+
+/** Returns the labels of the keys that are lit, such as "C 4". */
+export function listLitKeys(): string[] {
+  return screen
+    .queryAllByRole('button', {selected: true})
+    .map(key => key.props.accessibilityLabel ?? key.props['aria-label']);
+}
+
+/** Returns the count of steps that Play shows as done. */
+export function getPlayedStepCount(): number {
+  return screen.getByRole('progressbar', {name: 'Progress'}).props[
+    'aria-valuenow'
+  ];
 }

@@ -49,3 +49,14 @@ export const COLORS = {
   headerButtonRing: '#FFFFFF80',
   scrim: '#35284A99',
 } as const;
+
+/** The edge of a card that stands on a land's scenery: a tint between its `light` and `base`. */
+export const CARD_EDGE_COLORS: Record<CharacterKey, string> = {
+  do: '#F7B4B0',
+  re: '#EDCB9C',
+  mi: '#EDD283',
+  fa: '#A3DDAD',
+  sol: '#9ADDD7',
+  la: '#A9D1F2',
+  si: '#D6AFE0',
+};

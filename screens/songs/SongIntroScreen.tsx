@@ -64,7 +64,7 @@ export function SongIntroScreen({route}: ScreenProps<'SongIntro'>) {
         subtitle={getSong(songId).origin[language]}
         openingLineIds={[getSongTitleLineId(songId)]}
         closingLineIds={['offerLeftHand']}
-        buttons={arrangementButtons}
+        arrangementButtons={arrangementButtons}
       />
     </PieceAccessGuard>
   );

@@ -6,11 +6,10 @@ import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {HandDiagram} from '../../../components/music/HandDiagram';
-import {COLORS} from '../../../config/theme';
+import {CARD_EDGE_COLORS, COLORS} from '../../../config/theme';
 import type {CharacterKey} from '../../../domain/characters';
 import type {Hand} from '../../../domain/music/piece';
 import {getPitchCharacter} from '../../../domain/music/pitch';
-import {getCardEdgeColor} from '../stage/cardEdgeColor';
 import type {PlayStore} from './playStore';
 import {selectLitNotes} from './selectLitNotes';
 
@@ -54,7 +53,7 @@ export function HandCard({
   const {scale} = useLayout();
   return (
     <Card
-      edgeColor={getCardEdgeColor(characterKey)}
+      edgeColor={CARD_EDGE_COLORS[characterKey]}
       style={[styles.card, {width, height: width * (isCompact ? 1.1 : 1.55)}]}>
       <LiveHandDiagram store={store} hand={hand} size={width - 8 * scale} />
       {!isCompact && (

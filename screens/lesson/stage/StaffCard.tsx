@@ -6,7 +6,7 @@ import {
   CARD_EDGE_HEIGHT,
 } from '../../../components/Card';
 import {Staff} from '../../../components/music/Staff';
-import {getCardEdgeColor} from './cardEdgeColor';
+import {CARD_EDGE_COLORS} from '../../../config/theme';
 import type {CharacterKey} from '../../../domain/characters';
 import type {Frame} from './stageLayout';
 
@@ -25,7 +25,7 @@ export function StaffCard({
 }: StaffCardProps) {
   return (
     <Card
-      edgeColor={getCardEdgeColor(characterKey)}
+      edgeColor={CARD_EDGE_COLORS[characterKey]}
       style={[styles.card, frame]}>
       <Staff
         {...staffProps}

@@ -51,7 +51,8 @@ export function calculateStageLayout(
   );
   const pianoPanelHeight = getPianoPanelHeight(keyboardHeight, layout);
 
-  const leftWidth = LEFT_COLUMN_WIDTH[isNarrow ? 'narrow' : 'wide'] * scale;
+  const leftWidth =
+    LEFT_COLUMN_WIDTH[isNarrow && kind !== 'demo' ? 'narrow' : 'wide'] * scale;
   const rightWidth = proportions.rightColumnWidth * scale;
   const middle = {
     left: insets.left + leftWidth + gap,
