@@ -16,7 +16,7 @@ const PHASE_DURATIONS_MS = {
   firstNote: NOTE_SPACING_MS,
   choosing: null,
   /** A choice came before the second note. */
-  interrupted: 1800,
+  interrupted: 2000,
   correct: 1200,
   /** Long enough to say the answer and play the notes again. */
   incorrect: 3600,

@@ -9,7 +9,6 @@ export interface TapJudgement {
   /** For each onset, whether a tap matched it. */
   readonly hits: readonly boolean[];
   readonly points: number;
-  readonly isPerfect: boolean;
 }
 
 function countHits(hits: readonly boolean[]): number {
@@ -48,5 +47,5 @@ export function judgeTaps(
   const points = isPerfect
     ? hitCount + PERFECT_BONUS
     : Math.max(0, hitCount - surplusCount * SURPLUS_TAP_PENALTY);
-  return {hits, points, isPerfect};
+  return {hits, points};
 }

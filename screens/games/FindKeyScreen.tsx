@@ -1,11 +1,9 @@
-import {useEffect} from 'react';
 import {
   advanceFindKey,
   applyFindKeyPress,
   startFindKey,
 } from '../../domain/games/findKey';
 import {getCharacterMidi} from '../../domain/music/pitch';
-import {useServices} from '../../services/ServicesContext';
 import {useNoteInput} from '../input/useNoteInput';
 import {getFindKeyCue} from './findKey/findKeyCues';
 import {FIND_KEY_DEMO} from './findKey/findKeyDemo';
@@ -15,9 +13,9 @@ import {RoundFrame, type RoundProps} from './round/RoundFrame';
 import {useCue} from './round/useCue';
 import {useGameState} from './round/useGameState';
 import {useRound} from './round/useRound';
+import {useExpectedNote} from './useExpectedNote';
 
 function FindKeyRound(props: RoundProps) {
-  const {inputs} = useServices();
   const round = useRound();
   const [state, applyInput] = useGameState(round, startFindKey, advanceFindKey);
   const repeatCue = useCue(round.isRunning ? getFindKeyCue(state) : null);
@@ -26,10 +24,7 @@ function FindKeyRound(props: RoundProps) {
     onNoteOn: ({midi}) =>
       applyInput((current, nowMs) => applyFindKeyPress(current, midi, nowMs)),
   });
-  useEffect(() => {
-    inputs.mic.setExpectedNotes([getCharacterMidi(state.caller)]);
-    return () => inputs.mic.setExpectedNotes([]);
-  }, [inputs, state.caller]);
+  useExpectedNote(getCharacterMidi(state.caller));
 
   return (
     <RoundFrame

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Picture} from '../../components/art/Picture';
-import {Scenery} from '../../components/art/Scenery';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {TEAL} from '../../config/theme';
+import {RADII, TEAL} from '../../config/theme';
 import {CHARACTER_KEYS} from '../../domain/characters';
 import {getItemAt} from '../../domain/getItemAt';
 import {MIDDLE_C, SEMITONES_PER_OCTAVE} from '../../domain/music/pitch';
@@ -17,6 +16,8 @@ import {getPianoPanelHeight} from '../input/PianoPanel';
 import {PlayablePiano} from '../input/PlayablePiano';
 import {useNoteInput} from '../input/useNoteInput';
 import {Singer} from './freePlay/Singer';
+import {GardenBackdrop} from './gameBackdrops';
+import {useExpectedNote} from './useExpectedNote';
 
 const RANGE = {
   lowestMidi: MIDDLE_C - SEMITONES_PER_OCTAVE,
@@ -35,6 +36,7 @@ export function FreePlayScreen() {
       isListening: true,
       onNoteOn() {},
     });
+  useExpectedNote(null);
   useKeepAwake();
   const keyboardHeight = Math.min(height * 0.35, 250 * scale);
   const panelHeight = getPianoPanelHeight(keyboardHeight, layout);
@@ -50,7 +52,7 @@ export function FreePlayScreen() {
 
   return (
     <>
-      <Scenery characterKey="do" variant="play" bottomInset={panelHeight} />
+      <GardenBackdrop bottomInset={panelHeight - RADII.card * scale} />
       <ChildHeader
         color={TEAL.strong}
         title={t('games.freePlay')}

@@ -20,6 +20,7 @@ import {useRound} from './round/useRound';
 import {TAP_ALONG_DEMO} from './tapAlong/tapAlongDemo';
 import {TapAlongScene} from './tapAlong/TapAlongScene';
 import {getTapAlongCue, listTurnSounds} from './tapAlong/turnCues';
+import {useExpectedNote} from './useExpectedNote';
 import {useTimeout} from './useTimeout';
 
 function TapAlongRound(props: RoundProps) {
@@ -76,6 +77,7 @@ function TapAlongRound(props: RoundProps) {
     }
   }
 
+  useExpectedNote(null);
   const input = useNoteInput({
     isListening: round.isRunning,
     onNoteOn: event => registerTap(event.timestampMs),

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {PictureName} from '../../components/art/Picture';
 import {PALETTES, type Palette} from '../../config/theme';
 import type {CharacterKey} from '../../domain/characters';
 import type {GameId} from '../../domain/games/gameId';
@@ -8,6 +9,8 @@ interface GameTheme {
   readonly guideCharacter: CharacterKey;
   readonly palette: Palette;
   readonly Backdrop: ComponentType;
+  /** Drawn behind the guide character's feet on the end screen. */
+  readonly platform: PictureName;
 }
 
 export const GAME_THEMES: Record<GameId, GameTheme> = {
@@ -15,11 +18,18 @@ export const GAME_THEMES: Record<GameId, GameTheme> = {
     guideCharacter: 'do',
     palette: PALETTES.fa,
     Backdrop: GardenBackdrop,
+    platform: 'games/bush',
   },
-  highLow: {guideCharacter: 'la', palette: PALETTES.la, Backdrop: SeaBackdrop},
+  highLow: {
+    guideCharacter: 'la',
+    palette: PALETTES.la,
+    Backdrop: SeaBackdrop,
+    platform: 'games/boat',
+  },
   tapAlong: {
     guideCharacter: 'mi',
     palette: PALETTES.si,
     Backdrop: FestivalBackdrop,
+    platform: 'games/drum',
   },
 };

@@ -75,9 +75,12 @@ export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
       <View
         style={[
           styles.content,
-          {paddingTop: insets.top, paddingBottom: insets.bottom},
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom + SPACING.sm * scale,
+          },
         ]}>
-        <Entrance preset="popIn">
+        <Entrance preset="popIn" style={styles.banner}>
           <Card
             edgeColor={PINK.base}
             style={[styles.row, styles.card, {gap: SPACING.lg * scale}]}>
@@ -123,7 +126,8 @@ export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1, alignItems: 'center', justifyContent: 'space-evenly'},
+  content: {flex: 1, alignItems: 'center', gap: SPACING.sm},
+  banner: {flex: 1, justifyContent: 'center'},
   row: {flexDirection: 'row', alignItems: 'center'},
   card: {paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm},
   message: {alignItems: 'center'},

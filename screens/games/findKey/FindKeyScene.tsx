@@ -59,7 +59,10 @@ function CallBubble({caller, size}: {caller: CharacterKey; size: number}) {
             backgroundColor: PALETTES[caller].base,
           },
         ]}>
-        <AppText variant="display" size={size * 0.46} color={COLORS.textOnNote}>
+        <AppText
+          variant="display"
+          size={size * (name.length > 1 ? 0.46 : 0.62)}
+          color={COLORS.textOnNote}>
           {name}
         </AppText>
       </View>
@@ -88,8 +91,11 @@ export function FindKeyScene({state, input, onHearAgain}: FindKeySceneProps) {
 
   return (
     <>
-      <GardenBackdrop bottomInset={panelHeight - 20 * scale} />
-      <Balloons characterKeys={foundCharacters} skyHeight={skyHeight} />
+      <GardenBackdrop bottomInset={panelHeight - RADII.card * scale} />
+      <Balloons
+        characterKeys={foundCharacters}
+        skyHeight={layout.isPortrait ? skyHeight - callerSize : skyHeight}
+      />
       <Picture
         name="games/bush"
         width={callerSize * 1.5}

@@ -16,6 +16,7 @@ import {
 import {useServices} from '../../../services/ServicesContext';
 import type {PressedKeysStore} from '../../input/useNoteInput';
 import {Bounce} from '../Bounce';
+import {getActivationProps} from '../getActivationProps';
 import {useTimeout} from '../useTimeout';
 
 const SINGING_DURATION_MS = 900;
@@ -69,6 +70,10 @@ export const Singer = memo(function SingerView({
       aria-selected={isSinging}
       onPressIn={() => screen.pressKey(ownMidi)}
       onPressOut={() => screen.releaseKey(ownMidi)}
+      {...getActivationProps(() => {
+        screen.pressKey(ownMidi);
+        screen.releaseKey(ownMidi);
+      })}
       style={[styles.cell, {width}]}>
       <Bounce count={noteCount} style={styles.picture}>
         <View style={isSinging && styles.hidden}>

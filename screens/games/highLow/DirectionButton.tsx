@@ -5,15 +5,16 @@ import {Picture} from '../../../components/art/Picture';
 import {Button} from '../../../components/buttons/Button';
 import {IconWell} from '../../../components/IconWell';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {COLORS, PALETTES, RADII} from '../../../config/theme';
+import {Pill} from '../../../components/Pill';
+import {COLORS, PALETTES, RADII, SPACING} from '../../../config/theme';
 import type {Direction} from '../../../domain/games/highLow';
 import {Bounce} from '../Bounce';
 import {Pointer} from '../Pointer';
 
 export const DIRECTION_BUTTON_ASPECT_RATIO = 300 / 130;
 const APPEARANCES = {
-  high: {icon: 'up', palette: PALETTES.si, textColor: PALETTES.si.dark},
-  low: {icon: 'down', palette: PALETTES.sol, textColor: COLORS.white},
+  high: {icon: 'up', palette: PALETTES.si},
+  low: {icon: 'down', palette: PALETTES.sol},
 } as const;
 
 interface DirectionButtonProps {
@@ -34,7 +35,7 @@ export function DirectionButton({
 }: DirectionButtonProps) {
   const {t} = useTranslation();
   const {scale} = useLayout();
-  const {icon, palette, textColor} = APPEARANCES[direction];
+  const {icon, palette} = APPEARANCES[direction];
   const label = t(`games.directions.${direction}`);
   const isAnswer = answer === direction;
   return (
@@ -67,9 +68,11 @@ export function DirectionButton({
               color={palette.dark}
               backgroundColor={COLORS.white}
             />
-            <AppText variant="number" color={textColor}>
-              {label}
-            </AppText>
+            <Pill style={styles.label}>
+              <AppText variant="button" color={palette.dark}>
+                {label}
+              </AppText>
+            </Pill>
           </View>
         </View>
       </Button>
@@ -81,6 +84,7 @@ export function DirectionButton({
 const styles = StyleSheet.create({
   face: {overflow: 'hidden'},
   content: {...StyleSheet.absoluteFill, overflow: 'hidden'},
+  label: {marginTop: SPACING.xs, paddingVertical: 0},
   faded: {opacity: 0.4},
   sign: {
     position: 'absolute',

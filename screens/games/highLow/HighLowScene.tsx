@@ -34,7 +34,7 @@ function calculateSceneLayout(layout: Layout) {
   const {width, height, insets, contentWidth, isPortrait, scale} = layout;
   const top = getSceneTop(layout);
   const singerSize = contentWidth * (isPortrait ? 0.38 : 0.27);
-  const boatBottom = getGroundHeight(layout) * (isPortrait ? 0.3 : 0.56);
+  const boatBottom = getGroundHeight(layout) * (isPortrait ? 0.3 : 0.44);
   const buttonsBottom = isPortrait
     ? boatBottom + singerSize * 1.3
     : insets.bottom;

@@ -107,13 +107,13 @@ export function GameResult({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {contentWidth, insets, isPortrait, scale} = useLayout();
-  const {guideCharacter, Backdrop} = GAME_THEMES[gameId];
+  const {guideCharacter, Backdrop, platform} = GAME_THEMES[gameId];
   const outcome = getOutcome(scores);
   const playEffect = useSoundEffects();
   const speakPrompt = useSpokenPrompt([outcome.lineId]);
   useEffect(() => playEffect(outcome.effect), [outcome, playEffect]);
   const sideSize = isPortrait
-    ? contentWidth * 0.4
+    ? contentWidth * 0.36
     : (contentWidth - CARD_WIDTH * scale) / 2;
 
   return (
@@ -128,16 +128,24 @@ export function GameResult({
       <View
         style={[
           styles.content,
-          !isPortrait && styles.columns,
+          isPortrait ? styles.stack : styles.columns,
           {paddingTop: insets.top, paddingBottom: insets.bottom},
         ]}>
-        <GuideCharacter
-          characterKey={guideCharacter}
-          pose={outcome.pose}
-          size={sideSize}
-          onPress={speakPrompt}
-          style={!isPortrait && {marginTop: sideSize * 0.4}}
-        />
+        <View
+          style={[
+            styles.centered,
+            !isPortrait && styles.grounded,
+            {width: sideSize, paddingTop: sideSize * 0.76},
+          ]}>
+          <Picture name={platform} width={sideSize * 0.86} />
+          <GuideCharacter
+            characterKey={guideCharacter}
+            pose={outcome.pose}
+            size={sideSize}
+            onPress={speakPrompt}
+            style={styles.character}
+          />
+        </View>
         <View style={[styles.centered, {gap: SPACING.xl * scale}]}>
           <ScoreCard {...scores} />
           <View style={[styles.row, {gap: SPACING.xl * scale}]}>
@@ -164,7 +172,7 @@ export function GameResult({
           preset="rise"
           delayMs={500}
           style={[styles.prize, {width: sideSize, height: sideSize}]}>
-          <Loop preset="spin" style={styles.rosette}>
+          <Loop preset="spin" style={styles.layer}>
             <Picture name="props/rosette" width={sideSize * 0.86} />
           </Loop>
           <Loop preset="pulse">
@@ -178,9 +186,12 @@ export function GameResult({
 
 const styles = StyleSheet.create({
   content: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  stack: {flexDirection: 'column-reverse', justifyContent: 'space-around'},
+  grounded: {alignSelf: 'flex-end', marginBottom: SPACING.lg},
+  character: {position: 'absolute', top: 0},
   columns: {flexDirection: 'row'},
   centered: {alignItems: 'center'},
   row: {flexDirection: 'row', alignItems: 'center'},
   prize: {alignItems: 'center', justifyContent: 'center'},
-  rosette: {position: 'absolute'},
+  layer: {position: 'absolute'},
 });

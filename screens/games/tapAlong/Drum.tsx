@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {GestureDetector, useManualGesture} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {Picture} from '../../../components/art/Picture';
+import {useTouchObserver} from '../../../components/useTouchObserver';
 import {Bounce} from '../Bounce';
-
-const ACCESSIBILITY_ACTIONS = [{name: 'activate'}];
+import {getActivationProps} from '../getActivationProps';
 
 interface DrumProps {
   width: number;
@@ -15,11 +15,7 @@ interface DrumProps {
 /** Reports every finger on touch-down. A Pressable would miss a second hand while the first is down. */
 export function Drum({width, tapCount, onTap}: DrumProps) {
   const {t} = useTranslation();
-  const gesture = useManualGesture({
-    testID: 'drum',
-    disableReanimated: true,
-    onTouchesDown: () => onTap(),
-  });
+  const gesture = useTouchObserver('drum', {onDown: () => onTap()});
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -27,9 +23,7 @@ export function Drum({width, tapCount, onTap}: DrumProps) {
         accessible
         role="button"
         aria-label={t('games.drum')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onTap()}
-        onAccessibilityTap={() => onTap()}>
+        {...getActivationProps(onTap)}>
         <Bounce count={tapCount}>
           <Picture name="games/drum" width={width} />
         </Bounce>

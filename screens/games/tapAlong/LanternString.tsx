@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {Picture} from '../../../components/art/Picture';
-import {COLORS, RADII} from '../../../config/theme';
+import {COLORS} from '../../../config/theme';
 import {
   BEAT_MS,
   BEATS_PER_MEASURE,
@@ -64,7 +64,7 @@ export function LanternString({
   const cursorX = getX((cursorBeat ?? -0.5) + (glides ? 0.5 : 0));
   return (
     <View aria-hidden style={{width, height: beatWidth * 0.76}}>
-      <View style={styles.string} />
+      <View style={[styles.string, {marginHorizontal: -width}]} />
       {rhythm.map((beat, index) => {
         const isShort = rhythm.includes(beat + 0.5) || !Number.isInteger(beat);
         return (
@@ -97,5 +97,5 @@ export function LanternString({
 const styles = StyleSheet.create({
   item: {position: 'absolute'},
   hidden: {opacity: 0},
-  string: {height: 3, borderRadius: RADII.pill, backgroundColor: COLORS.amber},
+  string: {height: 3, backgroundColor: COLORS.amber},
 });

@@ -80,14 +80,15 @@ export function TapAlongScene({
       <View
         style={[
           styles.scene,
+          isPortrait && [styles.gathered, {gap: drumWidth * 0.3}],
           {
             paddingTop: getSceneTop(layout) + 12 * scale,
-            paddingBottom: insets.bottom,
+            paddingBottom: isPortrait ? height * 0.05 : insets.bottom,
           },
         ]}>
         <LanternString
           width={Math.min(
-            contentWidth * (isPortrait ? 0.95 : 0.8),
+            contentWidth * (isPortrait ? 0.9 : 0.8),
             sceneHeight * 1.55,
           )}
           rhythm={rhythm}
@@ -137,6 +138,7 @@ export function TapAlongScene({
 
 const styles = StyleSheet.create({
   scene: {flex: 1, alignItems: 'center', justifyContent: 'space-around'},
+  gathered: {justifyContent: 'flex-end'},
   sign: {justifyContent: 'center', zIndex: 1},
   band: {
     flexDirection: 'row',
