@@ -7,6 +7,9 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   // Whole-app tests render every screen on their path.
   testTimeout: 120000,
+  // React Native's mocks record their arguments, which would keep every rendered tree alive.
+  clearMocks: true,
+  workerIdleMemoryLimit: '1GB',
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.(mp3|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',

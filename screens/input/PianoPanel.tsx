@@ -23,6 +23,7 @@ export function PianoPanel(keyboardProps: PianoPanelProps) {
   const radius = RADII.card * scale;
   return (
     <View
+      testID="piano"
       style={[
         styles.body,
         {
