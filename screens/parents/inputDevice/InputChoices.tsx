@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {SPACING} from '../../../config/theme';
 import {INPUT_KINDS, type InputKind} from '../../../domain/input';
+import {DoubleTapGuard} from '../../navigation/DoubleTapGuard';
 import {useColumnLayout} from '../useColumnLayout';
 import {ChoiceCard, type ChoiceArrangement} from './ChoiceCard';
 
@@ -16,8 +17,8 @@ const MAX_PICTURE_WIDTHS = {
 
 function useArrangement(hasPanel: boolean): ChoiceArrangement {
   const {isPortrait} = useLayout();
-  const {isSingleColumn, isTall} = useColumnLayout();
-  if (isPortrait || isSingleColumn) {
+  const {isStacked, isTall} = useColumnLayout();
+  if (isPortrait || isStacked) {
     return 'column';
   }
   return hasPanel && !isTall ? 'sidebar' : 'row';
@@ -74,6 +75,8 @@ export function InputChoices({
           {children}
         </View>
       )}
+      {/* The first choice moves the cards, so a second tap would land on another one. */}
+      {hasPanel && <DoubleTapGuard isOverlay />}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/art/Icon';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/buttons/Button';
-import {useLayout} from '../../../components/layout/LayoutContext';
 import {
   COLORS,
   RADII,
@@ -13,6 +12,10 @@ import {
   TOUCH_TARGETS,
 } from '../../../config/theme';
 import type {Profile} from '../../../domain/profile';
+import {useColumnLayout} from '../useColumnLayout';
+
+/** In design points. With large text, the children wrap onto more rows. */
+const MIN_CHILD_WIDTH = 145;
 
 interface InputQuestionProps {
   profiles: readonly Profile[];
@@ -29,7 +32,7 @@ export function InputQuestion({
   onSelectProfile,
 }: InputQuestionProps) {
   const {t} = useTranslation();
-  const {scale} = useLayout();
+  const {scale, textScale} = useColumnLayout();
   if (isWelcome) {
     return (
       <View style={styles.welcome}>
@@ -56,7 +59,7 @@ export function InputQuestion({
     );
   }
   return (
-    <View role="radiogroup" style={styles.row}>
+    <View role="radiogroup" style={styles.children}>
       {profiles.map(({id, name, avatarCharacter, inputPreference}) => {
         const isSelected = id === profile.id;
         const preference = t(`inputDevice.choices.${inputPreference}.title`);
@@ -71,7 +74,7 @@ export function InputQuestion({
             hasBorder
             faceColor={isSelected ? TEAL.light : COLORS.white}
             edgeColor={isSelected ? TEAL.strong : COLORS.border}
-            style={styles.flexible}
+            style={[styles.child, {flexBasis: MIN_CHILD_WIDTH * textScale}]}
             faceStyle={[
               styles.face,
               {minHeight: TOUCH_TARGETS.parent * scale},
@@ -97,5 +100,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   welcome: {flexGrow: 1, justifyContent: 'center'},
   flexible: {flex: 1},
+  children: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  child: {flexGrow: 1, flexShrink: 1, minWidth: 0},
   face: {flexDirection: 'row', gap: 6, paddingHorizontal: 6},
 });

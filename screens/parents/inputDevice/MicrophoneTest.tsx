@@ -7,6 +7,7 @@ import {useServices} from '../../../services/ServicesContext';
 import {useAppStore} from '../../../store/AppStoreContext';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useLifecycleListener} from '../../hooks/useLifecycleListener';
+import {DoubleTapGuard} from '../../navigation/DoubleTapGuard';
 import {Notice} from '../Notice';
 import {ListeningSection} from './ListeningSection';
 import {NoteReadout} from './NoteReadout';
@@ -57,8 +58,43 @@ function ReadoutSection({storedOffsetCents}: {storedOffsetCents: number}) {
   );
 }
 
-export function MicrophoneTest() {
+interface TuningSectionProps {
+  offsetCents: number;
+  onStart(): void;
+  onReset(): void;
+}
+
+function TuningSection({offsetCents, onStart, onReset}: TuningSectionProps) {
   const {t} = useTranslation();
+  const storedKey = offsetCents < 0 ? 'storedFlat' : 'storedSharp';
+  return (
+    <Section icon="ear" title={t('inputDevice.tuning.title')}>
+      <SectionText>{t('inputDevice.tuning.hint')}</SectionText>
+      {offsetCents !== 0 && (
+        <Notice
+          tone="info"
+          icon="check"
+          text={t(`inputDevice.tuning.${storedKey}`, {
+            percent: Math.abs(offsetCents),
+          })}
+        />
+      )}
+      <ButtonRow>
+        <TextButton label={t('inputDevice.tuning.start')} onPress={onStart} />
+        {offsetCents !== 0 && (
+          <TextButton
+            tone="secondary"
+            label={t('inputDevice.tuning.reset')}
+            onPress={onReset}
+          />
+        )}
+      </ButtonRow>
+      <Footnote icon="lightbulb" text={t('inputDevice.mic.placement')} />
+    </Section>
+  );
+}
+
+export function MicrophoneTest() {
   const offsetCents = useAppStore(state => state.settings.tuningOffsetCents);
   const updateSettings = useAppStore(state => state.updateSettings);
   const [isTuning, setIsTuning] = useState(false);
@@ -67,43 +103,22 @@ export function MicrophoneTest() {
   useCapture(offsetCents);
   useKeepAwake();
 
-  if (isTuning) {
-    return (
-      <TuningTest onMeasure={saveOffset} onClose={() => setIsTuning(false)} />
-    );
-  }
   return (
     <>
-      <ReadoutSection storedOffsetCents={offsetCents} />
-      <Section icon="ear" title={t('inputDevice.tuning.title')}>
-        <SectionText>{t('inputDevice.tuning.hint')}</SectionText>
-        {offsetCents !== 0 && (
-          <Notice
-            tone="info"
-            icon="check"
-            text={t(
-              offsetCents < 0
-                ? 'inputDevice.tuning.storedFlat'
-                : 'inputDevice.tuning.storedSharp',
-              {percent: Math.abs(offsetCents)},
-            )}
+      {isTuning ? (
+        <TuningTest onMeasure={saveOffset} onClose={() => setIsTuning(false)} />
+      ) : (
+        <>
+          <ReadoutSection storedOffsetCents={offsetCents} />
+          <TuningSection
+            offsetCents={offsetCents}
+            onStart={() => setIsTuning(true)}
+            onReset={() => saveOffset(0)}
           />
-        )}
-        <ButtonRow>
-          <TextButton
-            label={t('inputDevice.tuning.start')}
-            onPress={() => setIsTuning(true)}
-          />
-          {offsetCents !== 0 && (
-            <TextButton
-              tone="secondary"
-              label={t('inputDevice.tuning.reset')}
-              onPress={() => saveOffset(0)}
-            />
-          )}
-        </ButtonRow>
-        <Footnote icon="lightbulb" text={t('inputDevice.mic.placement')} />
-      </Section>
+        </>
+      )}
+      {/* The second tap of a double tap would otherwise land on Cancel or Reset. */}
+      <DoubleTapGuard key={String(isTuning)} isOverlay />
     </>
   );
 }
