@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Scenery} from '../components/art/Scenery';
+import {CheeringCast} from '../components/CheeringCast';
 import {useLayout} from '../components/layout/LayoutContext';
-import {Confetti} from '../components/motion/Confetti';
+import {CelebrationBackdrop} from '../components/motion/CelebrationBackdrop';
 import {SPACING} from '../config/theme';
 import {getLand, LANDS} from '../content';
 import type {Land} from '../domain/course';
@@ -11,7 +12,6 @@ import {useAccessContext} from './hooks/useAccessContext';
 import {useSoundEffects} from './hooks/useSoundEffects';
 import {useSpokenPrompt} from './hooks/useSpokenPrompt';
 import {Award} from './landComplete/Award';
-import {CheeringCast} from './landComplete/CheeringCast';
 import {calculateLandCompleteLayout} from './landComplete/landCompleteLayout';
 import {NextActions} from './landComplete/NextActions';
 import {SummaryCard} from './landComplete/SummaryCard';
@@ -37,10 +37,8 @@ export function LandCompleteScreen({
   const land = getLand(route.params.landId);
   const nextLand = findOpenNextLand(land.id, context);
   const isCourseComplete = land.id === LANDS.length;
-  const {awardSize, castSize, stickerSize} = calculateLandCompleteLayout(
-    layout,
-    isCourseComplete,
-  );
+  const {awardSize, castSize, castPitch, stickerSize} =
+    calculateLandCompleteLayout(layout, isCourseComplete);
 
   const playEffect = useSoundEffects();
   useEffect(() => playEffect('celebration'), [playEffect]);
@@ -53,7 +51,7 @@ export function LandCompleteScreen({
   return (
     <View style={styles.fill}>
       <Scenery characterKey={land.characterKey} />
-      <Confetti />
+      <CelebrationBackdrop />
       <View
         style={[
           styles.fill,
@@ -83,9 +81,9 @@ export function LandCompleteScreen({
         </View>
         {isCourseComplete && (
           <CheeringCast
-            guideCharacter={land.characterKey}
             size={castSize}
-            onHearAgain={speakPrompt}
+            pitch={castPitch}
+            guide={{characterKey: land.characterKey, onPress: speakPrompt}}
           />
         )}
       </View>

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../components/AppText';
 import {Picture} from '../components/art/Picture';
+import {CountPill} from '../components/CountPill';
 import {useLayout} from '../components/layout/LayoutContext';
-import {Pill} from '../components/Pill';
 import {MAX_STAR_COUNT} from '../domain/play/scoring';
 import type {ProgressById} from '../domain/progress/pieceProgress';
 import {calculateSum} from '../domain/statistics';
@@ -22,12 +21,12 @@ export function StarCountPill({lessonIds, lessons, color}: StarCountPillProps) {
   );
   const maxStarCount = lessonIds.length * MAX_STAR_COUNT;
   return (
-    <Pill
-      accessible
-      aria-label={t('map.landStars', {starCount, maxStarCount})}
-      color={color}>
-      <Picture name="props/starSmall" width={26 * scale} />
-      <AppText variant="number">{`${starCount}/${maxStarCount}`}</AppText>
-    </Pill>
+    <CountPill
+      label={t('map.landStars', {starCount, maxStarCount})}
+      icon={<Picture name="props/starSmall" width={26 * scale} />}
+      count={starCount}
+      total={maxStarCount}
+      color={color}
+    />
   );
 }

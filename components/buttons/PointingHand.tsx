@@ -7,12 +7,18 @@ const APPEAR_DELAY_MS = 3000;
 const HAND_WIDTH = 48;
 
 /** Appears after a wait, at the lower right corner of its parent, and points into it. */
-export function PointingHand({style}: {style?: StyleProp<ViewStyle>}) {
+export function PointingHand({
+  delayMs = APPEAR_DELAY_MS,
+  style,
+}: {
+  delayMs?: number;
+  style?: StyleProp<ViewStyle>;
+}) {
   const width = HAND_WIDTH * useLayout().scale;
   return (
     <Entrance
       preset="fadeIn"
-      delayMs={APPEAR_DELAY_MS}
+      delayMs={delayMs}
       style={[
         styles.hand,
         {right: -width * 0.42, bottom: -width * 0.34},

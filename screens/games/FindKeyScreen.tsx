@@ -4,6 +4,7 @@ import {
   startFindKey,
 } from '../../domain/games/findKey';
 import {getCharacterMidi} from '../../domain/music/pitch';
+import {useExpectedNote} from '../input/useExpectedNote';
 import {useNoteInput} from '../input/useNoteInput';
 import {getFindKeyCue} from './findKey/findKeyCues';
 import {FIND_KEY_DEMO} from './findKey/findKeyDemo';
@@ -13,7 +14,6 @@ import {RoundFrame, type RoundProps} from './round/RoundFrame';
 import {useCue} from './round/useCue';
 import {useGameState} from './round/useGameState';
 import {useRound} from './round/useRound';
-import {useExpectedNote} from './useExpectedNote';
 
 function FindKeyRound(props: RoundProps) {
   const round = useRound();

@@ -14,10 +14,10 @@ import {InputChip} from '../input/InputChip';
 import {MicrophoneNotice} from '../input/MicrophoneNotice';
 import {getPianoPanelHeight} from '../input/PianoPanel';
 import {PlayablePiano} from '../input/PlayablePiano';
+import {useExpectedNote} from '../input/useExpectedNote';
 import {useNoteInput} from '../input/useNoteInput';
 import {Singer} from './freePlay/Singer';
 import {GardenBackdrop} from './gameBackdrops';
-import {useExpectedNote} from './useExpectedNote';
 
 const RANGE = {
   lowestMidi: MIDDLE_C - SEMITONES_PER_OCTAVE,

@@ -12,6 +12,8 @@ import {
   TURN_BEATS,
 } from '../../domain/games/tapAlong';
 import {useServices} from '../../services/ServicesContext';
+import {useTimeout} from '../hooks/useTimeout';
+import {useExpectedNote} from '../input/useExpectedNote';
 import {useNoteInput} from '../input/useNoteInput';
 import {GameFlow} from './round/GameFlow';
 import {RoundFrame, type RoundProps} from './round/RoundFrame';
@@ -20,8 +22,6 @@ import {useRound} from './round/useRound';
 import {TAP_ALONG_DEMO} from './tapAlong/tapAlongDemo';
 import {TapAlongScene} from './tapAlong/TapAlongScene';
 import {getTapAlongCue, listTurnSounds} from './tapAlong/turnCues';
-import {useExpectedNote} from './useExpectedNote';
-import {useTimeout} from './useTimeout';
 
 function TapAlongRound(props: RoundProps) {
   const {clock, pianoSampler, random} = useServices();

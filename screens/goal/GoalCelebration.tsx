@@ -2,59 +2,28 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Character} from '../../components/art/Character';
 import {Icon} from '../../components/art/Icon';
 import {Picture} from '../../components/art/Picture';
 import {Scenery} from '../../components/art/Scenery';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {RoundButton} from '../../components/buttons/RoundButton';
 import {Card} from '../../components/Card';
+import {CheeringCast} from '../../components/CheeringCast';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {Confetti} from '../../components/motion/Confetti';
-import {Entrance, Loop} from '../../components/motion/Motion';
+import {CelebrationBackdrop} from '../../components/motion/CelebrationBackdrop';
+import {Entrance} from '../../components/motion/Motion';
 import {Pill} from '../../components/Pill';
 import {PALETTES, PINK, SPACING, TEAL} from '../../config/theme';
-import {CHARACTER_KEYS, type CharacterKey} from '../../domain/characters';
+import {CHARACTER_KEYS} from '../../domain/characters';
 import {getWholeMinutes} from '../../domain/practice/practiceWeek';
 import {useAppStore} from '../../store/AppStoreContext';
 import {useSoundEffects} from '../hooks/useSoundEffects';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
 import {useBackInterceptor} from '../navigation/useBackInterceptor';
-import {Sunburst} from './Sunburst';
 
-const STAGGER_MS = 110;
-/** The pictures have transparent margins, so neighbours overlap. */
-const OVERLAP_RATIO = 0.16;
+/** Of the size of a character. */
+const PITCH_RATIO = 0.68;
 const PORTRAIT_ROWS = [CHARACTER_KEYS.slice(0, 3), CHARACTER_KEYS.slice(3)];
-
-function CheeringRow({
-  characterKeys,
-  size,
-}: {
-  characterKeys: readonly CharacterKey[];
-  size: number;
-}) {
-  return (
-    <View style={styles.row}>
-      {characterKeys.map((characterKey, index) => (
-        <Entrance
-          key={characterKey}
-          preset="rise"
-          delayMs={index * STAGGER_MS}
-          style={{marginHorizontal: -size * OVERLAP_RATIO}}>
-          <Loop preset="hop" delayMs={index * STAGGER_MS}>
-            <Character
-              characterKey={characterKey}
-              pose="cheer"
-              hasOutline
-              size={size}
-            />
-          </Loop>
-        </Entrance>
-      ))}
-    </View>
-  );
-}
 
 export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
   const {t} = useTranslation();
@@ -70,8 +39,7 @@ export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
   return (
     <>
       <Scenery characterKey="do" />
-      <Sunburst />
-      <Confetti />
+      <CelebrationBackdrop />
       <View
         style={[
           styles.content,
@@ -100,10 +68,11 @@ export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
         </Entrance>
         <View style={styles.message}>
           {rows.map((characterKeys, index) => (
-            <CheeringRow
+            <CheeringCast
               key={index}
               characterKeys={characterKeys}
               size={characterSize}
+              pitch={characterSize * PITCH_RATIO}
             />
           ))}
         </View>

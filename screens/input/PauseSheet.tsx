@@ -2,14 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/art/Icon';
-import {Button} from '../../components/buttons/Button';
+import {ChoiceButton} from '../../components/buttons/ChoiceButton';
 import {PrimaryButton} from '../../components/buttons/PrimaryButton';
 import {RoundButton} from '../../components/buttons/RoundButton';
 import {GuideCharacter} from '../../components/GuideCharacter';
-import {IconWell} from '../../components/IconWell';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {Sheet} from '../../components/Sheet';
-import {COLORS, PALETTES, RADII, SPACING, TEAL} from '../../config/theme';
+import {COLORS, PALETTES, SPACING, TEAL} from '../../config/theme';
 import type {NarrationLineId} from '../../content/narration';
 import type {CharacterKey} from '../../domain/characters';
 import {useAppStore} from '../../store/AppStoreContext';
@@ -35,29 +34,15 @@ function InputSwitch() {
   return (
     <View role="radiogroup" style={styles.inputs}>
       {readyKinds.map(kind => (
-        <Button
+        <ChoiceButton
           key={kind}
-          role="radio"
-          isChecked={kind === activeKind}
+          isSelected={kind === activeKind}
           label={t(`common.inputs.${kind}`)}
           onPress={() => selectInputKind(kind)}
-          radius={RADII.tile}
-          hasBorder
-          faceColor={kind === activeKind ? TEAL.light : COLORS.white}
-          edgeColor={kind === activeKind ? TEAL.strong : COLORS.disabledEdge}
           faceStyle={{width: 88 * scale, height: 56 * scale}}>
           <Icon name={kind} size={26 * scale} color={COLORS.textPrimary} />
           <AppText size={13 * scale}>{t(`common.inputs.${kind}`)}</AppText>
-          {kind === activeKind && (
-            <IconWell
-              icon="check"
-              size={20}
-              color={COLORS.white}
-              backgroundColor={TEAL.dark}
-              style={styles.check}
-            />
-          )}
-        </Button>
+        </ChoiceButton>
       ))}
     </View>
   );
@@ -148,5 +133,4 @@ const styles = StyleSheet.create({
   },
   actions: {flexDirection: 'row', alignItems: 'center'},
   inputs: {flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm},
-  check: {position: 'absolute', top: -7, right: -7},
 });

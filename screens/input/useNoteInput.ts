@@ -4,7 +4,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {InputKind, NoteOnEvent} from '../../domain/input';
 import {useServices} from '../../services/ServicesContext';
 import {useAppStore} from '../../store/AppStoreContext';
-import {useLifecycleListener} from '../hooks/useLifecycleListener';
+import {useIsInBackground} from '../hooks/useIsInBackground';
 import {useInputSelection, type InputSelection} from './useInputSelection';
 
 /** The keys that are down. It is a store, so that a press re-renders the keyboard and not the screen. */
@@ -22,7 +22,7 @@ interface NoteInputOptions {
 
 /**
  * Delivers the presses of the active source and of the on-screen keys, and sounds those that
- * make no sound of their own. Give the microphone its hint with `inputs.mic.setExpectedNotes`.
+ * make no sound of their own. Give the microphone its hint with `useExpectedNote`.
  */
 export function useNoteInput({
   isListening,
@@ -36,10 +36,9 @@ export function useNoteInput({
   const [pressedKeys] = useState(() =>
     createStore<readonly number[]>(() => []),
   );
-  const [isInBackground, setIsInBackground] = useState(false);
+  const isInBackground = useIsInBackground();
   const handleNoteOn = useEffectEvent(onNoteOn);
 
-  useLifecycleListener(state => setIsInBackground(state === 'background'));
   const isActive = useIsFocused() && isListening && !isInBackground;
   // One piano at a time: the microphone would also hear a MIDI piano's speakers.
   const pianoKind = selection.activeKind === 'mic' ? 'mic' : 'midi';

@@ -4,7 +4,6 @@ import {GuideCharacter} from '../../components/GuideCharacter';
 import {Entrance, Loop} from '../../components/motion/Motion';
 import type {CharacterKey} from '../../domain/characters';
 
-const SUNBURST_SCALE = 2.6;
 const AWARD_DELAY_MS = 400;
 
 interface AwardProps {
@@ -23,9 +22,6 @@ export function Award({
 }: AwardProps) {
   return (
     <View style={[styles.group, {width: size, height: size}]}>
-      <Loop preset="spin" style={styles.layer}>
-        <Picture name="props/sunburst" width={size * SUNBURST_SCALE} />
-      </Loop>
       <Picture name="props/glow" width={size * 1.3} style={styles.layer} />
       {isCourseComplete ? (
         <Entrance preset="rise" delayMs={AWARD_DELAY_MS} style={styles.trophy}>

@@ -12,8 +12,9 @@ export function calculateLandCompleteLayout(
   {contentWidth, contentHeight, scale, isPortrait}: Layout,
   isCourseComplete: boolean,
 ) {
+  const castPitch = contentWidth / CHARACTER_KEYS.length;
   const castSize = Math.min(
-    (contentWidth / CHARACTER_KEYS.length) * CAST_OVERLAP_RATIO,
+    castPitch * CAST_OVERLAP_RATIO,
     contentHeight * MAX_CAST_HEIGHT_FRACTION,
   );
   const mainHeight = contentHeight - (isCourseComplete ? castSize : 0);
@@ -25,5 +26,5 @@ export function calculateLandCompleteLayout(
     (panelHeight - PANEL_FIXED_HEIGHT * scale) / 2,
     MAX_STICKER_SIZE * scale,
   );
-  return {awardSize, castSize, stickerSize: Math.floor(stickerSize)};
+  return {awardSize, castSize, castPitch, stickerSize: Math.floor(stickerSize)};
 }

@@ -1,11 +1,9 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Picture} from '../../components/art/Picture';
 import {Scenery} from '../../components/art/Scenery';
 import {GuideCharacter} from '../../components/GuideCharacter';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {Confetti} from '../../components/motion/Confetti';
-import {Loop} from '../../components/motion/Motion';
+import {CelebrationBackdrop} from '../../components/motion/CelebrationBackdrop';
 import {SPACING} from '../../config/theme';
 import {getPlayablePiece} from '../../content/pieces';
 import {isSuccess} from '../../domain/play/playOutcome';
@@ -46,27 +44,11 @@ function Result(params: Routes['Result']) {
   const characterSize = spotSize * 1.15;
   const spotCenter = width * GROUND_SPOT.sideOffset;
   const spotBottom = width * GROUND_SPOT.bottom;
-  const burstSize = Math.max(width, height) * 1.1;
 
   return (
     <>
       <Scenery characterKey={guideCharacter} />
-      {hasSucceeded && (
-        <>
-          <Loop
-            preset="spin"
-            style={[
-              styles.decoration,
-              {
-                left: (width - burstSize) / 2,
-                top: height * 0.35 - burstSize / 2,
-              },
-            ]}>
-            <Picture name="props/sunburst" width={burstSize} />
-          </Loop>
-          <Confetti />
-        </>
-      )}
+      {hasSucceeded && <CelebrationBackdrop />}
       <GuideCharacter
         characterKey={guideCharacter}
         pose={hasSucceeded ? 'cheer' : 'encourage'}

@@ -11,27 +11,26 @@ import {createGateQuestion} from '../../domain/parentGate';
 import {useServices} from '../../services/ServicesContext';
 import {useAppStore} from '../../store/AppStoreContext';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {useTimeout} from '../hooks/useTimeout';
 import type {ScreenProps} from '../navigation/routes';
 import {ParentScreen} from './ParentScreen';
+
+const MS_PER_SECOND = 1000;
 
 function useRemainingBlockSeconds(): number {
   const {clock} = useServices();
   const blockedUntilMs = useAppStore(state => state.gateBlockedUntilMs);
-  const [, setTickCount] = useState(0);
+  const [tickCount, setTickCount] = useState(0);
   const remainingMs = Math.max(0, blockedUntilMs - clock.getMonotonicMs());
 
-  useEffect(() => {
-    if (remainingMs === 0) {
-      return undefined;
-    }
-    const timer = setTimeout(
-      () => setTickCount(count => count + 1),
-      remainingMs % 1000 || 1000,
-    );
-    return () => clearTimeout(timer);
-  }, [remainingMs]);
+  const untilNextSecondMs = remainingMs % MS_PER_SECOND || MS_PER_SECOND;
+  useTimeout(
+    remainingMs > 0 ? untilNextSecondMs : null,
+    () => setTickCount(tickCount + 1),
+    tickCount,
+  );
 
-  return Math.ceil(remainingMs / 1000);
+  return Math.ceil(remainingMs / MS_PER_SECOND);
 }
 
 function GateQuestion({onAnswer}: {onAnswer(isCorrect: boolean): void}) {

@@ -1,12 +1,10 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Icon} from '../../components/art/Icon';
-import {Button} from '../../components/buttons/Button';
-import {IconWell} from '../../components/IconWell';
+import {ChoiceButton} from '../../components/buttons/ChoiceButton';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {useLanguage} from '../../config/i18n/useLanguage';
-import {COLORS, RADII, TEAL, TOUCH_TARGETS} from '../../config/theme';
+import {TEAL, TOUCH_TARGETS} from '../../config/theme';
 import {getSong} from '../../content';
 import {getSongTitleLineId} from '../../content/narration/songs';
 import {PieceIntro} from '../lesson/demo/PieceIntro';
@@ -29,33 +27,16 @@ export function SongIntroScreen({route}: ScreenProps<'SongIntro'>) {
     [hands, songId],
   );
 
-  const arrangementButtons = ARRANGEMENTS.map(arrangement => {
-    const isSelected = arrangement.hands === hands;
-    return (
-      <Button
-        key={arrangement.hands}
-        role="radio"
-        isChecked={isSelected}
-        label={t(arrangement.labelKey)}
-        onPress={() => setHands(arrangement.hands)}
-        radius={RADII.tile}
-        hasBorder
-        faceColor={isSelected ? TEAL.light : COLORS.white}
-        edgeColor={isSelected ? TEAL.strong : COLORS.disabledEdge}
-        faceStyle={{width: size, height: size * 0.93}}>
-        <Icon name={arrangement.icon} size={size * 0.62} color={TEAL.dark} />
-        {isSelected && (
-          <IconWell
-            icon="check"
-            size={18}
-            color={COLORS.white}
-            backgroundColor={TEAL.dark}
-            style={styles.check}
-          />
-        )}
-      </Button>
-    );
-  });
+  const arrangementButtons = ARRANGEMENTS.map(arrangement => (
+    <ChoiceButton
+      key={arrangement.hands}
+      isSelected={arrangement.hands === hands}
+      label={t(arrangement.labelKey)}
+      onPress={() => setHands(arrangement.hands)}
+      faceStyle={{width: size, height: size * 0.93}}>
+      <Icon name={arrangement.icon} size={size * 0.62} color={TEAL.dark} />
+    </ChoiceButton>
+  ));
 
   return (
     <PieceAccessGuard pieceRef={pieceRef}>
@@ -69,7 +50,3 @@ export function SongIntroScreen({route}: ScreenProps<'SongIntro'>) {
     </PieceAccessGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  check: {position: 'absolute', top: -5, right: -5},
-});

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/art/Icon';
 import {Scenery} from '../../components/art/Scenery';
+import {CountPill} from '../../components/CountPill';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {Pill} from '../../components/Pill';
 import {ScreenContent} from '../../components/ScreenContent';
 import {TEAL} from '../../config/theme';
 import {SONGS} from '../../content';
@@ -53,12 +52,12 @@ function SongLibrary() {
           color={TEAL.strong}
           title={t('songs.title')}
           onHearAgain={speakPrompt}>
-          <Pill
-            accessible
-            aria-label={t('songs.playedCount', {passedCount, songCount})}>
-            <Icon name="songs" size={24 * scale} color={TEAL.dark} />
-            <AppText variant="number">{`${passedCount}/${songCount}`}</AppText>
-          </Pill>
+          <CountPill
+            label={t('songs.playedCount', {passedCount, songCount})}
+            icon={<Icon name="songs" size={24 * scale} color={TEAL.dark} />}
+            count={passedCount}
+            total={songCount}
+          />
         </ChildHeader>
         <SongGrid onPressSong={openSong} />
       </ScreenContent>

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/art/Icon';
+import {CountPill} from '../../components/CountPill';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {Pill} from '../../components/Pill';
 import {COLORS, PALETTES} from '../../config/theme';
 import type {Sticker} from '../../domain/course';
 import type {ProgressById} from '../../domain/progress/pieceProgress';
@@ -24,17 +23,19 @@ export function StickerCountPill({
   const earnedCount = countEarnedStickers(stickers, lessons);
   const stickerCount = stickers.length;
   return (
-    <Pill
-      accessible
-      aria-label={t('stickerBook.earnedCount', {earnedCount, stickerCount})}
-      color={color}>
-      <Icon
-        name="stickers"
-        size={26 * scale}
-        color={PALETTES.si.strong}
-        contrastColor={color}
-      />
-      <AppText variant="number">{`${earnedCount}/${stickerCount}`}</AppText>
-    </Pill>
+    <CountPill
+      label={t('stickerBook.earnedCount', {earnedCount, stickerCount})}
+      icon={
+        <Icon
+          name="stickers"
+          size={26 * scale}
+          color={PALETTES.si.strong}
+          contrastColor={color}
+        />
+      }
+      count={earnedCount}
+      total={stickerCount}
+      color={color}
+    />
   );
 }

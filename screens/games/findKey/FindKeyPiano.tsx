@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {CharacterHead} from '../../../components/art/CharacterHead';
+import {PointingHand} from '../../../components/buttons/PointingHand';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {PALETTES} from '../../../config/theme';
 import {CHARACTER_KEYS, type CharacterKey} from '../../../domain/characters';
@@ -11,7 +12,6 @@ import {
 } from '../../../domain/music/pitch';
 import {PlayablePiano} from '../../input/PlayablePiano';
 import type {PressedKeysStore} from '../../input/useNoteInput';
-import {Pointer} from '../Pointer';
 
 const RANGE = {
   lowestMidi: MIDDLE_C,
@@ -75,9 +75,11 @@ export function FindKeyPiano({
         ))}
       </View>
       {hasPointer && (
-        <Pointer
+        <PointingHand
+          delayMs={0}
           style={{
-            left: insets.left + (revealedIndex + 0.62) * keyWidth,
+            right:
+              insets.right + contentWidth - (revealedIndex + 1.15) * keyWidth,
             bottom: insets.bottom,
           }}
         />

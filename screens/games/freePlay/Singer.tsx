@@ -14,10 +14,10 @@ import {
   spellKey,
 } from '../../../domain/music/pitch';
 import {useServices} from '../../../services/ServicesContext';
+import {useTimeout} from '../../hooks/useTimeout';
 import type {PressedKeysStore} from '../../input/useNoteInput';
 import {Bounce} from '../Bounce';
 import {getActivationProps} from '../getActivationProps';
-import {useTimeout} from '../useTimeout';
 
 const SINGING_DURATION_MS = 900;
 /** The picture has transparent margins, so it is wider than its cell. */

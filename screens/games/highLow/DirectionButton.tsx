@@ -3,13 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Picture} from '../../../components/art/Picture';
 import {Button} from '../../../components/buttons/Button';
+import {PointingHand} from '../../../components/buttons/PointingHand';
 import {IconWell} from '../../../components/IconWell';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Pill} from '../../../components/Pill';
 import {COLORS, PALETTES, RADII, SPACING} from '../../../config/theme';
 import type {Direction} from '../../../domain/games/highLow';
 import {Bounce} from '../Bounce';
-import {Pointer} from '../Pointer';
 
 export const DIRECTION_BUTTON_ASPECT_RATIO = 300 / 130;
 const APPEARANCES = {
@@ -76,7 +76,9 @@ export function DirectionButton({
           </View>
         </View>
       </Button>
-      {hasPointer && isAnswer && <Pointer style={styles.pointer} />}
+      {hasPointer && isAnswer && (
+        <PointingHand delayMs={0} style={styles.pointer} />
+      )}
     </Bounce>
   );
 }
@@ -94,5 +96,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pointer: {left: '50%', bottom: 0},
+  pointer: {right: '36%', bottom: 0},
 });

@@ -10,11 +10,11 @@ import type {GameId} from '../../../domain/games/gameId';
 import {getItemAt} from '../../../domain/getItemAt';
 import {useServices} from '../../../services/ServicesContext';
 import {ChildHeader} from '../../ChildHeader';
-import {useLifecycleListener} from '../../hooks/useLifecycleListener';
+import {useIsInBackground} from '../../hooks/useIsInBackground';
 import {useNarrator} from '../../hooks/useNarrator';
 import {usePlaybackSlot} from '../../hooks/usePlaybackSlot';
+import {useTimeout} from '../../hooks/useTimeout';
 import {GAME_THEMES} from '../gameThemes';
-import {useTimeout} from '../useTimeout';
 import type {Cue} from './useCue';
 
 const BUTTON_AREA_SIZE = 112;
@@ -53,8 +53,7 @@ function useDemo(steps: readonly DemoStep[]) {
       narrator.speak([step.lineId], advance);
     }
   });
-  const [isInBackground, setIsInBackground] = useState(false);
-  useLifecycleListener(state => setIsInBackground(state === 'background'));
+  const isInBackground = useIsInBackground();
   useEffect(() => {
     if (!isInBackground) {
       playStep();

@@ -10,12 +10,11 @@ import {RoundButton} from '../../../components/buttons/RoundButton';
 import {Card} from '../../../components/Card';
 import {GuideCharacter} from '../../../components/GuideCharacter';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {Confetti} from '../../../components/motion/Confetti';
+import {CelebrationBackdrop} from '../../../components/motion/CelebrationBackdrop';
 import {Entrance, Loop} from '../../../components/motion/Motion';
 import {Pill} from '../../../components/Pill';
 import {PALETTES, PINK, SPACING} from '../../../config/theme';
 import type {GameId} from '../../../domain/games/gameId';
-import {Sunburst} from '../../goal/Sunburst';
 import {useSoundEffects} from '../../hooks/useSoundEffects';
 import {useSpokenPrompt} from '../../hooks/useSpokenPrompt';
 import {GAME_THEMES} from '../gameThemes';
@@ -119,12 +118,7 @@ export function GameResult({
   return (
     <>
       <Backdrop />
-      {outcome === OUTCOMES.newBest && (
-        <>
-          <Sunburst />
-          <Confetti />
-        </>
-      )}
+      {outcome === OUTCOMES.newBest && <CelebrationBackdrop />}
       <View
         style={[
           styles.content,

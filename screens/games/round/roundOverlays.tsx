@@ -6,7 +6,7 @@ import {Picture} from '../../../components/art/Picture';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Entrance} from '../../../components/motion/Motion';
 import {COLORS, PINK} from '../../../config/theme';
-import {useTimeout} from '../useTimeout';
+import {useTimeout} from '../../hooks/useTimeout';
 import {useCue, type Cue} from './useCue';
 
 const COUNTDOWN_START = 3;

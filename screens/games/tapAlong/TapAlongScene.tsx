@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Character} from '../../../components/art/Character';
 import {Picture} from '../../../components/art/Picture';
+import {PointingHand} from '../../../components/buttons/PointingHand';
 import {GuideCharacter} from '../../../components/GuideCharacter';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {
@@ -13,7 +14,6 @@ import {
 } from '../../../domain/games/tapAlong';
 import {Bounce} from '../Bounce';
 import {FestivalBackdrop} from '../gameBackdrops';
-import {Pointer} from '../Pointer';
 import {Praise} from '../Praise';
 import {getSceneTop} from '../round/RoundFrame';
 import {Drum} from './Drum';
@@ -121,7 +121,9 @@ export function TapAlongScene({
           </Bounce>
           <View>
             <Drum width={drumWidth} tapCount={tapCount} onTap={onTap} />
-            {phase === 'tapping' && <Pointer style={styles.pointer} />}
+            {phase === 'tapping' && (
+              <PointingHand delayMs={0} style={styles.pointer} />
+            )}
           </View>
           <Bounce count={state.tapTimesMs.length}>
             <Character
@@ -151,5 +153,5 @@ const styles = StyleSheet.create({
     bottom: '2%',
     pointerEvents: 'none',
   },
-  pointer: {left: '52%', top: '26%'},
+  pointer: {right: '24%', bottom: '42%'},
 });

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/buttons/Button';
-import {IconWell} from '../../../components/IconWell';
-import {COLORS, RADII, SPACING, TEAL} from '../../../config/theme';
+import {ChoiceButton} from '../../../components/buttons/ChoiceButton';
+import {COLORS, SPACING, TEAL} from '../../../config/theme';
 import {TRIAL_DAY_COUNT} from '../../../domain/entitlement/entitlement';
 import type {Offer} from '../../../services/billing/BillingService';
 import {usePlanLayout} from './usePlanLayout';
@@ -35,16 +34,11 @@ export function OfferCard({
     </AppText>
   );
   return (
-    <Button
-      role="radio"
+    <ChoiceButton
       label={[name, `${priceText} ${period}`, trial].filter(Boolean).join(', ')}
-      isChecked={isSelected}
+      isSelected={isSelected}
       isDisabled={isDisabled}
       onPress={onSelect}
-      hasBorder
-      radius={RADII.tile}
-      faceColor={isSelected ? TEAL.light : COLORS.white}
-      edgeColor={isSelected ? TEAL.strong : COLORS.disabledEdge}
       style={hasOfferRows ? styles.rowButton : styles.tileButton}
       faceStyle={hasOfferRows ? styles.row : styles.tile}>
       <View style={hasOfferRows && styles.rowName}>
@@ -63,16 +57,7 @@ export function OfferCard({
         </AppText>
         {!hasOfferRows && trialLabel}
       </View>
-      {isSelected && (
-        <IconWell
-          icon="check"
-          size={22}
-          color={COLORS.white}
-          backgroundColor={TEAL.dark}
-          style={styles.check}
-        />
-      )}
-    </Button>
+    </ChoiceButton>
   );
 }
 
@@ -89,5 +74,4 @@ const styles = StyleSheet.create({
   rowName: {flex: 1, alignItems: 'flex-start'},
   rowPrice: {flexShrink: 1, alignItems: 'flex-end'},
   tilePrice: {alignSelf: 'stretch', alignItems: 'center'},
-  check: {position: 'absolute', top: -7, right: -5},
 });

@@ -5,8 +5,9 @@ import {mapBillingError} from '../../../services/billing/storeErrors';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppStore} from '../../../store/AppStoreContext';
 import {useLifecycleListener} from '../../hooks/useLifecycleListener';
+import {useTimeout} from '../../hooks/useTimeout';
 
-export type OffersFailure = 'timeout' | 'offline' | 'refused';
+type OffersFailure = 'timeout' | 'offline' | 'refused';
 
 type OffersQuery =
   | {readonly status: 'loading' | OffersFailure}
@@ -21,12 +22,7 @@ export function useOffers() {
 
   useEffect(() => {
     let isCurrent = true;
-    const timer = setTimeout(
-      () => setQuery({status: 'timeout'}),
-      QUERY_TIMEOUT_MS,
-    );
     function settleQuery(result: OffersQuery) {
-      clearTimeout(timer);
       if (isCurrent) {
         setQuery(result);
       }
@@ -40,9 +36,13 @@ export function useOffers() {
     );
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
   }, [billing, retryCount]);
+  useTimeout(
+    query.status === 'loading' ? QUERY_TIMEOUT_MS : null,
+    () => setQuery({status: 'timeout'}),
+    retryCount,
+  );
 
   function retry() {
     setQuery({status: 'loading'});

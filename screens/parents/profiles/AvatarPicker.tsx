@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Character} from '../../../components/art/Character';
-import {Button} from '../../../components/buttons/Button';
-import {IconWell} from '../../../components/IconWell';
+import {ChoiceButton} from '../../../components/buttons/ChoiceButton';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {COLORS, PALETTES, SPACING} from '../../../config/theme';
 import {CHARACTER_KEYS, type CharacterKey} from '../../../domain/characters';
@@ -32,33 +31,20 @@ export function AvatarPicker({
       <View role="radiogroup" style={styles.options}>
         {CHARACTER_KEYS.map(characterKey => {
           const isSelected = characterKey === selected;
-          const palette = PALETTES[characterKey];
           return (
-            <Button
+            <ChoiceButton
               key={characterKey}
-              role="radio"
-              isChecked={isSelected}
+              isSelected={isSelected}
               label={t(`common.characters.${characterKey}`)}
               onPress={() => onSelect(characterKey)}
-              hasBorder
-              faceColor={isSelected ? palette.light : COLORS.white}
-              edgeColor={isSelected ? palette.strong : COLORS.border}
+              palette={PALETTES[characterKey]}
               style={styles.option}>
               <Character
                 characterKey={characterKey}
                 pose={isSelected ? 'wave' : 'idle'}
                 size={pictureSize}
               />
-              {isSelected && (
-                <IconWell
-                  icon="check"
-                  size={24}
-                  color={COLORS.white}
-                  backgroundColor={palette.dark}
-                  style={styles.check}
-                />
-              )}
-            </Button>
+            </ChoiceButton>
           );
         })}
       </View>
@@ -75,5 +61,4 @@ const styles = StyleSheet.create({
   picker: {gap: SPACING.xs},
   options: {flexDirection: 'row', gap: SPACING.sm},
   option: {flex: 1},
-  check: {position: 'absolute', top: -6, right: -6},
 });
