@@ -1,6 +1,9 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  GestureHandlerRootView,
+  GestureStateManager,
+} from 'react-native-gesture-handler';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {createI18n} from '../../config/i18n/createI18n';
@@ -11,6 +14,10 @@ const INCLUDE_HIDDEN = {includeHiddenElements: true};
 // Touches on a keyboard from C4 to G4 with white keys of 100 by 200 points.
 const C_TOUCH = {id: 0, x: 50, y: 150};
 const E_TOUCH = {id: 1, x: 250, y: 150};
+
+beforeEach(() =>
+  jest.spyOn(GestureStateManager, 'fail').mockReset().mockImplementation(),
+);
 
 function renderKeyboard(props = {}, i18n = createI18n('en')) {
   const events = [];
@@ -40,50 +47,64 @@ function renderKeyboard(props = {}, i18n = createI18n('en')) {
 }
 
 function sendTouches(callbackName, ...changedTouches) {
-  act(() =>
+  return act(async () =>
     getByGestureTestId('keyboard').config[callbackName]({changedTouches}),
   );
 }
 
-it('presses a key for each finger and releases each on its own', () => {
+it('presses a key for each finger and releases each on its own', async () => {
   const {events} = renderKeyboard();
-  sendTouches('onTouchesDown', C_TOUCH, E_TOUCH);
-  sendTouches('onTouchesUp', E_TOUCH);
+  await sendTouches('onTouchesDown', C_TOUCH, E_TOUCH);
+  await sendTouches('onTouchesUp', E_TOUCH);
   expect(events).toEqual(['down 60', 'down 64', 'up 64']);
 });
 
-it('keeps a finger on its key when it wobbles onto the next', () => {
+it('keeps a finger on its key when it wobbles onto the next', async () => {
   const {events} = renderKeyboard();
-  sendTouches('onTouchesDown', C_TOUCH);
-  sendTouches('onTouchesUp', {...C_TOUCH, x: 120});
+  await sendTouches('onTouchesDown', C_TOUCH);
+  await sendTouches('onTouchesUp', {...C_TOUCH, x: 120});
   expect(events).toEqual(['down 60', 'up 60']);
 });
 
-it('releases a key when its touch is cancelled', () => {
+it('releases a key when its touch is cancelled', async () => {
   const {events} = renderKeyboard();
-  sendTouches('onTouchesDown', C_TOUCH);
-  sendTouches('onTouchesCancel', C_TOUCH);
+  await sendTouches('onTouchesDown', C_TOUCH);
+  await sendTouches('onTouchesCancel', C_TOUCH);
   expect(events).toEqual(['down 60', 'up 60']);
 });
 
-it('counts two fingers on one key as one press, until both lift', () => {
+it.each([
+  ['onTouchesUp', 1, 0],
+  ['onTouchesUp', 0, 1],
+  ['onTouchesCancel', 1, 1],
+])(
+  'on %s with %i touches left, ends its gesture %i times',
+  (callbackName, numberOfTouches, expectedCount) => {
+    renderKeyboard();
+    const {config} = getByGestureTestId('keyboard');
+    config[callbackName]({changedTouches: [], numberOfTouches});
+    expect(GestureStateManager.fail).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+it('counts two fingers on one key as one press, until both lift', async () => {
   const {events} = renderKeyboard();
-  sendTouches('onTouchesDown', C_TOUCH, {...C_TOUCH, id: 1});
-  sendTouches('onTouchesUp', C_TOUCH);
+  await sendTouches('onTouchesDown', C_TOUCH, {...C_TOUCH, id: 1});
+  await sendTouches('onTouchesUp', C_TOUCH);
   expect(events).toEqual(['down 60']);
 });
 
-it('keeps a key held across new handlers and a new size', () => {
+it('keeps a key held across new handlers and a new size', async () => {
   const {events, setProps} = renderKeyboard();
-  sendTouches('onTouchesDown', C_TOUCH);
+  await sendTouches('onTouchesDown', C_TOUCH);
   setProps({width: 400, onKeyUp: midi => events.push(`latest up ${midi}`)});
-  sendTouches('onTouchesUp', C_TOUCH);
+  await sendTouches('onTouchesUp', C_TOUCH);
   expect(events).toEqual(['down 60', 'latest up 60']);
 });
 
-it('releases the held keys when it unmounts', () => {
+it('releases the held keys when it unmounts', async () => {
   const {events} = renderKeyboard();
-  sendTouches('onTouchesDown', C_TOUCH);
+  await sendTouches('onTouchesDown', C_TOUCH);
   screen.unmount();
   expect(events).toEqual(['down 60', 'up 60']);
 });

@@ -1,10 +1,6 @@
 import {useEffect, useMemo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  GestureDetector,
-  useManualGesture,
-  type GestureTouchEvent,
-} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 import {
   findKeyAt,
   type KeyRectangle,
@@ -13,6 +9,7 @@ import {
   createKeyboardPointers,
   type KeyHandlers,
 } from '../../domain/music/keyboardPointers';
+import {useTouchObserver} from '../useTouchObserver';
 
 interface KeyboardTouchAreaProps {
   readonly keys: readonly KeyRectangle[];
@@ -30,28 +27,18 @@ export function KeyboardTouchArea({
   const pointers = useMemo(() => createKeyboardPointers(handlers), [handlers]);
   useEffect(() => pointers.releaseAll, [pointers]);
 
-  const config = useMemo(() => {
-    const releaseTouches = ({changedTouches}: GestureTouchEvent) =>
-      changedTouches.forEach(touch => pointers.releasePointer(touch.id));
-    return {
-      testID: 'keyboard',
-      // The sampler and the session run on the JS thread. The gesture only observes touches
-      // and is never ended from here: that call is asynchronous, and could cancel the next press.
-      disableReanimated: true,
-      onTouchesDown: ({changedTouches}: GestureTouchEvent) => {
-        for (const {id, x, y} of changedTouches) {
-          const key = findKeyAt(keys, x, y);
-          if (key) {
-            pointers.pressKey(id, key.midi);
-          }
+  const gesture = useTouchObserver('keyboard', {
+    onDown(touches) {
+      for (const {id, x, y} of touches) {
+        const key = findKeyAt(keys, x, y);
+        if (key) {
+          pointers.pressKey(id, key.midi);
         }
-      },
-      onTouchesUp: releaseTouches,
-      onTouchesCancel: releaseTouches,
-      onFinalize: pointers.releaseAll,
-    };
-  }, [keys, pointers]);
-  const gesture = useManualGesture(config);
+      }
+    },
+    onUp: touches => touches.forEach(({id}) => pointers.releasePointer(id)),
+    onFinalize: pointers.releaseAll,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
