@@ -34,10 +34,18 @@ export function AppText({
   const {scale} = useLayout();
   const {fontFamily} = TEXT_VARIANTS[variant];
   const fontSize = size ?? TEXT_VARIANTS[variant].fontSize * scale;
-  const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIO);
+  // A fixed line height does not shrink. In a frame rounded just below it, iOS then finds that no
+  // size fits, and draws the text at 4 pt.
+  const lineHeight = textProps.adjustsFontSizeToFit
+    ? undefined
+    : Math.ceil(fontSize * LINE_HEIGHT_RATIO);
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale}
+      // Unlike View, Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={
+        textProps['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       style={[
         styles.text,
         {fontFamily, fontSize, lineHeight, color, textAlign: align},
