@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Scenery} from '../../components/art/Scenery';
 import {GuideCharacter} from '../../components/GuideCharacter';
+import {EnlargedInPortrait} from '../../components/layout/EnlargedInPortrait';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {CelebrationBackdrop} from '../../components/motion/CelebrationBackdrop';
 import {SPACING} from '../../config/theme';
@@ -83,8 +84,10 @@ function Result(params: Routes['Result']) {
             gap: SPACING.lg * scale,
           },
         ]}>
-        <ResultCard outcome={outcome} headline={headline} />
-        <ResultButtons actions={actions} onAction={runAction} />
+        <EnlargedInPortrait factor={1.55}>
+          <ResultCard outcome={outcome} headline={headline} />
+          <ResultButtons actions={actions} onAction={runAction} />
+        </EnlargedInPortrait>
       </View>
     </>
   );

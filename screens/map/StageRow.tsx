@@ -4,6 +4,7 @@ import {getPictureName} from '../../components/art/getPictureName';
 import {Picture} from '../../components/art/Picture';
 import {Button} from '../../components/buttons/Button';
 import {Card, CARD_BORDER_WIDTH, CARD_EDGE_HEIGHT} from '../../components/Card';
+import {EnlargedInPortrait} from '../../components/layout/EnlargedInPortrait';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {NumberBadge} from '../../components/NumberBadge';
 import {COLORS, RADII, type Palette} from '../../config/theme';
@@ -121,19 +122,21 @@ export function StageRow({
         />
       </Button>
       <View style={[styles.tiles, {rowGap: lineGap}]}>
-        {lessons.map((lesson, index) => (
-          <LessonTile
-            key={lesson.id}
-            lesson={lesson}
-            status={statuses[index] ?? 'locked'}
-            progress={context.lessons[lesson.id]}
-            hasUnearnedSticker={hasUnearnedSticker(lesson, context)}
-            palette={palette}
-            width={width}
-            height={height}
-            onPress={onOpenLesson}
-          />
-        ))}
+        <EnlargedInPortrait factor={1.6}>
+          {lessons.map((lesson, index) => (
+            <LessonTile
+              key={lesson.id}
+              lesson={lesson}
+              status={statuses[index] ?? 'locked'}
+              progress={context.lessons[lesson.id]}
+              hasUnearnedSticker={hasUnearnedSticker(lesson, context)}
+              palette={palette}
+              width={width}
+              height={height}
+              onPress={onOpenLesson}
+            />
+          ))}
+        </EnlargedInPortrait>
       </View>
       <NumberBadge
         value={stageNumber}

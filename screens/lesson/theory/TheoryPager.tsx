@@ -10,6 +10,7 @@ import {
   CARD_EDGE_HEIGHT,
 } from '../../../components/Card';
 import {HEADER_HEIGHT} from '../../../components/Header';
+import {EnlargedInPortrait} from '../../../components/layout/EnlargedInPortrait';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Entrance} from '../../../components/motion/Motion';
 import {SwipeArea} from '../../../components/SwipeArea';
@@ -23,6 +24,7 @@ import type {CharacterKey} from '../../../domain/characters';
 import {getItemAt} from '../../../domain/getItemAt';
 import {ChildHeader} from '../../ChildHeader';
 import {DoubleTapGuard} from '../../navigation/DoubleTapGuard';
+import {PageCaption} from './PageCaption';
 import {usePageNarration} from './usePageNarration';
 
 const BUTTON_COLUMN_WIDTH = 74;
@@ -97,7 +99,7 @@ interface TheoryPagerProps {
 
 export function TheoryPager({pages, characterKey, onDone}: TheoryPagerProps) {
   const {t} = useTranslation();
-  const {insets, scale, isNarrow} = useLayout();
+  const {insets, scale, isNarrow, isPortrait} = useLayout();
   const {pictureWidth, hasButtonsBelow} = usePictureLayout();
   const [pageIndex, setPageIndex] = useState(0);
   const page = getItemAt(pages, pageIndex);
@@ -134,7 +136,10 @@ export function TheoryPager({pages, characterKey, onDone}: TheoryPagerProps) {
 
   return (
     <>
-      <Scenery characterKey={characterKey} variant="calm" />
+      <Scenery
+        characterKey={characterKey}
+        variant={isPortrait ? 'full' : 'calm'}
+      />
       <ChildHeader
         color={palette.strong}
         title={t(page.titleKey)}
@@ -153,6 +158,9 @@ export function TheoryPager({pages, characterKey, onDone}: TheoryPagerProps) {
               paddingBottom: insets.bottom,
             },
           ]}>
+          {isPortrait && (
+            <PageCaption lineId={page.audioKey} characterKey={characterKey} />
+          )}
           <View style={styles.row}>
             {!hasButtonsBelow && previousButton}
             <SwipeArea onPrevious={showPreviousPage} onNext={showNextPage}>
@@ -177,9 +185,11 @@ export function TheoryPager({pages, characterKey, onDone}: TheoryPagerProps) {
                 gap: SPACING.xxl * scale,
               },
             ]}>
-            {hasButtonsBelow && previousButton}
-            {dots}
-            {hasButtonsBelow && nextButton}
+            <EnlargedInPortrait factor={1.4}>
+              {hasButtonsBelow && previousButton}
+              {dots}
+              {hasButtonsBelow && nextButton}
+            </EnlargedInPortrait>
           </View>
         </View>
       </DoubleTapGuard>
