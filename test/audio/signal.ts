@@ -1,21 +1,11 @@
 import type {RandomSource} from '../../domain/random';
 import {createResampler} from '../../services/input/microphone/detector/resampler';
 
+export {createSeededRandom} from '../seededRandom';
+
 export interface Recording {
   readonly samples: Float32Array;
   readonly sampleRate: number;
-}
-
-/** Mulberry32, so that generated audio is the same on every run. */
-export function createSeededRandom(seed: number): RandomSource {
-  const {imul} = Math;
-  let state = seed;
-  return () => {
-    state = (state + 0x6d2b79f5) | 0;
-    let bits = imul(state ^ (state >>> 15), state | 1);
-    bits ^= bits + imul(bits ^ (bits >>> 7), bits | 61);
-    return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
-  };
 }
 
 export function pickNumber(

@@ -8,13 +8,8 @@ import {
 import {applyLowPass} from './filters';
 import type {Instrument} from './instrument';
 import {createNoiseBurst} from './noise';
-import {
-  convertDbToGain,
-  createSeededRandom,
-  measureRms,
-  mixInto,
-  pickNumber,
-} from './signal';
+import {convertDbToGain, measureRms, mixInto, pickNumber} from './signal';
+import {createSeededRandom} from '../seededRandom';
 
 const MAX_PARTIAL_COUNT = 30;
 const MAX_PARTIAL_HZ = 5000;

@@ -3,7 +3,7 @@ import {isSessionComplete} from '../../../domain/play/playSession';
 import {renderNotes, renderPiece} from '../../../test/audio/renderNotes';
 import {addReverberation} from '../../../test/audio/room';
 import {playFromRecording} from '../../../test/audio/runDetector';
-import {createSeededRandom} from '../../../test/audio/signal';
+import {createSeededRandom} from '../../../test/seededRandom';
 
 const sampleRate = 16000;
 const [C3, G3, C4, D4, E4, F4, G4, C5] = [48, 55, 60, 62, 64, 65, 67, 72];

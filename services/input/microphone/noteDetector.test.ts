@@ -2,11 +2,8 @@ import {createNoiseBurst, createPinkNoise} from '../../../test/audio/noise';
 import {renderNotes} from '../../../test/audio/renderNotes';
 import {addReverberation} from '../../../test/audio/room';
 import {detectNotes} from '../../../test/audio/runDetector';
-import {
-  createSeededRandom,
-  mixInto,
-  scaleToRms,
-} from '../../../test/audio/signal';
+import {mixInto, scaleToRms} from '../../../test/audio/signal';
+import {createSeededRandom} from '../../../test/seededRandom';
 import {createSynthesizedPiano} from '../../../test/audio/synthesizedPiano';
 import {renderVoice} from '../../../test/audio/synthesizedVoice';
 import {convertHzToPitch} from './detector/frequency';
