@@ -16,9 +16,8 @@ const MAX_PICTURE_WIDTHS = {
 };
 
 function useArrangement(hasPanel: boolean): ChoiceArrangement {
-  const {isPortrait} = useLayout();
   const {isStacked, isTall} = useColumnLayout();
-  if (isPortrait || isStacked) {
+  if (isStacked) {
     return 'column';
   }
   return hasPanel && !isTall ? 'sidebar' : 'row';

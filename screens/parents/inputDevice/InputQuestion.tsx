@@ -4,6 +4,7 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/art/Icon';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/buttons/Button';
+import {useLayout} from '../../../components/layout/LayoutContext';
 import {
   COLORS,
   RADII,
@@ -12,10 +13,8 @@ import {
   TOUCH_TARGETS,
 } from '../../../config/theme';
 import type {Profile} from '../../../domain/profile';
-import {useColumnLayout} from '../useColumnLayout';
 
-/** In design points. With large text, the children wrap onto more rows. */
-const MIN_CHILD_WIDTH = 145;
+const CHECK_SIZE = 16;
 
 interface InputQuestionProps {
   profiles: readonly Profile[];
@@ -32,7 +31,7 @@ export function InputQuestion({
   onSelectProfile,
 }: InputQuestionProps) {
   const {t} = useTranslation();
-  const {scale, textScale} = useColumnLayout();
+  const {scale} = useLayout();
   if (isWelcome) {
     return (
       <View style={styles.welcome}>
@@ -74,21 +73,28 @@ export function InputQuestion({
             hasBorder
             faceColor={isSelected ? TEAL.light : COLORS.white}
             edgeColor={isSelected ? TEAL.strong : COLORS.border}
-            style={[styles.child, {flexBasis: MIN_CHILD_WIDTH * textScale}]}
+            style={styles.child}
             faceStyle={[
               styles.face,
               {minHeight: TOUCH_TARGETS.parent * scale},
             ]}>
             <Avatar characterKey={avatarCharacter} size={34 * scale} />
-            <View style={styles.flexible}>
-              <AppText numberOfLines={1}>{name}</AppText>
+            <View style={styles.child}>
+              <AppText>{name}</AppText>
               <AppText variant="caption" color={COLORS.textSecondary}>
                 {preference}
               </AppText>
             </View>
-            {isSelected && (
-              <Icon name="check" size={16 * scale} color={TEAL.dark} />
-            )}
+            {/* Always takes its width, so that selecting a child does not rewrap the row. */}
+            <View style={{width: CHECK_SIZE * scale}}>
+              {isSelected && (
+                <Icon
+                  name="check"
+                  size={CHECK_SIZE * scale}
+                  color={TEAL.dark}
+                />
+              )}
+            </View>
           </Button>
         );
       })}
@@ -101,6 +107,6 @@ const styles = StyleSheet.create({
   welcome: {flexGrow: 1, justifyContent: 'center'},
   flexible: {flex: 1},
   children: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  child: {flexGrow: 1, flexShrink: 1, minWidth: 0},
+  child: {flexGrow: 1, flexShrink: 1},
   face: {flexDirection: 'row', gap: 6, paddingHorizontal: 6},
 });

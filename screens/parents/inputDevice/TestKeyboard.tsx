@@ -26,7 +26,7 @@ export function TestKeyboard({
   const targets = highlightedKeys.map(spellKey);
   const isInteractive = keyHandlers.onKeyDown !== undefined;
   return (
-    <View aria-hidden={!isInteractive} style={styles.body}>
+    <View testID="piano" aria-hidden={!isInteractive} style={styles.body}>
       <View
         style={[styles.area, {minHeight: MIN_HEIGHT * scale}]}
         onLayout={event => setSize(event.nativeEvent.layout)}>
