@@ -58,10 +58,12 @@ export function InputChip({kind, isListening, onPress}: InputChipProps) {
   const {t} = useTranslation();
   const {scale} = useLayout();
   const source = t(`common.inputs.${kind}`);
+  const isCapturing = kind === 'mic' && isListening;
   return (
     <Pressable
       role="button"
       aria-label={t('pause.inputChip', {source})}
+      accessibilityHint={isCapturing ? t('pause.listening') : undefined}
       onPress={() => onPress()}
       style={({pressed}) => [
         styles.hitArea,
@@ -83,7 +85,7 @@ export function InputChip({kind, isListening, onPress}: InputChipProps) {
             backgroundColor={COLORS.success}
           />
         )}
-        {kind === 'mic' && isListening && <ListeningIndicator />}
+        {isCapturing && <ListeningIndicator />}
       </Pill>
     </Pressable>
   );
