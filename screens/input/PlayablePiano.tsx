@@ -1,5 +1,5 @@
-import {useStore} from 'zustand';
 import {useServices} from '../../services/ServicesContext';
+import {useBatchedStore} from '../hooks/useBatchedStore';
 import {PianoPanel, type PianoPanelProps} from './PianoPanel';
 import type {PressedKeysStore} from './useNoteInput';
 
@@ -19,7 +19,7 @@ export function PlayablePiano({
   return (
     <PianoPanel
       {...panelProps}
-      pressedKeys={useStore(pressedKeys)}
+      pressedKeys={useBatchedStore(pressedKeys, keys => keys)}
       onKeyDown={screen.pressKey}
       onKeyUp={screen.releaseKey}
     />

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
@@ -10,6 +9,7 @@ import {CARD_EDGE_COLORS, COLORS} from '../../../config/theme';
 import type {CharacterKey} from '../../../domain/characters';
 import type {Hand} from '../../../domain/music/piece';
 import {getPitchCharacter} from '../../../domain/music/pitch';
+import {useBatchedStore} from '../../hooks/useBatchedStore';
 import type {PlayStore} from './playStore';
 import {selectLitNotes} from './selectLitNotes';
 
@@ -22,7 +22,7 @@ function LiveHandDiagram({
   hand: Hand;
   size: number;
 }) {
-  const notes = useStore(
+  const notes = useBatchedStore(
     store,
     useShallow(run => selectLitNotes(run).filter(note => note.hand === hand)),
   );
@@ -55,7 +55,12 @@ export function HandCard({
     <Card
       edgeColor={CARD_EDGE_COLORS[characterKey]}
       style={[styles.card, {width, height: width * (isCompact ? 1.1 : 1.55)}]}>
-      <LiveHandDiagram store={store} hand={hand} size={width - 8 * scale} />
+      <LiveHandDiagram
+        key={hand}
+        store={store}
+        hand={hand}
+        size={width - 8 * scale}
+      />
       {!isCompact && (
         <AppText size={13 * scale} color={COLORS.textSecondary}>
           {t(`music.hands.${hand}`)}

@@ -1,6 +1,6 @@
-import {useStore} from 'zustand';
 import {PALETTES} from '../../../config/theme';
 import type {CharacterKey} from '../../../domain/characters';
+import {useBatchedStore} from '../../hooks/useBatchedStore';
 import {PlayablePiano} from '../../input/PlayablePiano';
 import type {PressedKeysStore} from '../../input/useNoteInput';
 import {useKeyboardRange} from '../stage/useKeyboardRange';
@@ -22,8 +22,8 @@ export function PlayKeyboard({
 }: PlayKeyboardProps) {
   const {piece, mode} = store.getInitialState();
   const range = useKeyboardRange(piece);
-  const targets = useStore(store, selectLitNotes);
-  const missCount = useStore(store, run => run.session.missCount);
+  const targets = useBatchedStore(store, selectLitNotes);
+  const missCount = useBatchedStore(store, run => run.session.missCount);
   return (
     <PlayablePiano
       range={range}

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {Picture} from '../../../components/art/Picture';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Pill} from '../../../components/Pill';
 import {COLORS, RADII, TEAL} from '../../../config/theme';
 import {REQUIRED_CLEAN_PASS_COUNT} from '../../../domain/play/hardPassage';
+import {useBatchedStore} from '../../hooks/useBatchedStore';
 import type {PlayStore} from './playStore';
 
 const TRACK_HEIGHT = 22;
@@ -19,7 +19,7 @@ function ProgressTrack({
   label: string;
   height: number;
 }) {
-  const stepIndex = useStore(store, run => run.session.stepIndex);
+  const stepIndex = useBatchedStore(store, run => run.session.stepIndex);
   const stepCount = store.getInitialState().session.steps.length;
   return (
     <View

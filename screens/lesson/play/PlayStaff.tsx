@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
-import {useStore} from 'zustand';
 import type {CharacterKey} from '../../../domain/characters';
 import {getEndBeat} from '../../../domain/music/piece';
 import type {PlayRun} from '../../../domain/play/playRun';
 import {getStepMarks} from '../../../domain/play/timingVerdict';
+import {useBatchedStore} from '../../hooks/useBatchedStore';
 import {StaffCard} from '../stage/StaffCard';
 import type {Frame} from '../stage/stageLayout';
 import type {Playhead} from '../stage/usePlayhead';
@@ -29,8 +29,8 @@ export function PlayStaff({
   characterKey,
 }: PlayStaffProps) {
   const {piece, mode} = store.getInitialState();
-  const currentBeat = useStore(store, selectCurrentBeat);
-  const timedRun = useStore(store, run => (run.timing ? run : null));
+  const currentBeat = useBatchedStore(store, selectCurrentBeat);
+  const timedRun = useBatchedStore(store, run => (run.timing ? run : null));
   const stepMarks = useMemo(
     () =>
       timedRun?.timing
