@@ -120,22 +120,19 @@ export const TargetKeyFill = memo(function TargetKeyFillView({
   );
 });
 
-/** The name, finger badge and character on a key to play. */
-export const TargetKeyContent = memo(function TargetKeyContentView({
+const TargetKeyMarks = memo(function TargetKeyMarksView({
   keys,
   rectangle,
   noteNames,
-  isPressed,
   finger,
   hand = 'right',
   ...pitch
-}: TargetKeyProps) {
+}: Omit<TargetKeyProps, 'isPressed'>) {
   const layout = rectangle.isBlack
     ? getBlackKeyLayout(rectangle)
     : getWhiteKeyLayout(keys, rectangle);
   const {nameX, nameWidth, badgeCenter, discSize} = layout;
   const centerX = rectangle.left + rectangle.width / 2;
-  const offsetY = isPressed ? rectangle.height * PRESSED_OFFSET_RATIO : 0;
   const characterKey = getPitchCharacter(pitch);
   const characterCount =
     noteNames[characterKey].length + Math.abs(pitch.alteration);
@@ -148,7 +145,7 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
       <View
         style={[
           styles.disc,
-          getCenteredStyle(centerX, layout.discY + offsetY, discSize, discSize),
+          getCenteredStyle(centerX, layout.discY, discSize, discSize),
         ]}>
         <CharacterHead
           characterKey={characterKey}
@@ -161,7 +158,7 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
         fontSize={fontSize}
         style={getCenteredStyle(
           nameX,
-          layout.nameY + offsetY,
+          layout.nameY,
           rectangle.width * 2,
           fontSize * 2,
         )}
@@ -170,11 +167,24 @@ export const TargetKeyContent = memo(function TargetKeyContentView({
         <FingerBadge
           finger={finger}
           hand={hand}
-          center={{x: badgeCenter.x, y: badgeCenter.y + offsetY}}
+          center={badgeCenter}
           size={layout.badgeSize}
         />
       )}
     </>
+  );
+});
+
+/** The name, finger badge and character on a key to play. A press moves them without re-rendering them. */
+export const TargetKeyContent = memo(function TargetKeyContentView({
+  isPressed,
+  ...markProps
+}: TargetKeyProps) {
+  const top = isPressed ? markProps.rectangle.height * PRESSED_OFFSET_RATIO : 0;
+  return (
+    <View style={[StyleSheet.absoluteFill, {top}]}>
+      <TargetKeyMarks {...markProps} />
+    </View>
   );
 });
 
