@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Pressable,
@@ -69,7 +69,9 @@ export function GuideCharacter({
   style,
 }: GuideCharacterProps) {
   const {t} = useTranslation();
-  const poses = [...new Set([...preloadedPoses, pose])];
+  // The hidden poses mount after the screen's first render.
+  const isPreloading = useDeferredValue(true, preloadedPoses.length === 0);
+  const poses = isPreloading ? [...new Set([...preloadedPoses, pose])] : [pose];
   return (
     <Pressable
       role="button"
