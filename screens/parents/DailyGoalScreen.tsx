@@ -4,6 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Character} from '../../components/art/Character';
 import {RoundButton} from '../../components/buttons/RoundButton';
 import {Card} from '../../components/Card';
+import {ChildName} from '../../components/ChildName';
 import {
   COLORS,
   PALETTES,
@@ -21,6 +22,7 @@ import {useAppStore} from '../../store/AppStoreContext';
 import {NoChildrenNotice} from './NoChildrenNotice';
 import {Notice} from './Notice';
 import {ParentScreen} from './ParentScreen';
+import {ProfileGrid} from './ProfileGrid';
 import {ProgressBar} from './ProgressBar';
 import {TabletIllustration} from './TabletIllustration';
 import {useColumnLayout} from './useColumnLayout';
@@ -28,6 +30,7 @@ import {useColumnLayout} from './useColumnLayout';
 const STEP_MINUTES = 5;
 /** More cards fill a tablet by themselves. */
 const MAX_PROFILES_WITH_ILLUSTRATION = 2;
+const MAX_STEPPER_WIDTH = 360;
 /** In design points. */
 const CHARACTER_SIZES = {compact: 84, large: 140};
 
@@ -55,7 +58,7 @@ function GoalStepper({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.stepper]}>
       {renderStepButton('minus', -STEP_MINUTES)}
       <AppText
         variant="number"
@@ -76,7 +79,7 @@ interface GoalCardProps {
 
 function GoalCard({profile, isOnlyChild}: GoalCardProps) {
   const {t} = useTranslation();
-  const {gap, scale, isTall, isStacked} = useColumnLayout();
+  const {gap, scale, isTall} = useColumnLayout();
   const activeSeconds = useAppStore(
     state => state.readToday(profile.id).activeSeconds,
   );
@@ -90,8 +93,7 @@ function GoalCard({profile, isOnlyChild}: GoalCardProps) {
       edgeColor={palette.base}
       style={[
         styles.row,
-        isStacked ? styles.fullWidth : styles.halfWidth,
-        isOnlyChild && styles.onlyCard,
+        styles.card,
         {paddingHorizontal: gap, paddingVertical: isLarge ? gap : SPACING.xs},
       ]}>
       <Character
@@ -100,9 +102,7 @@ function GoalCard({profile, isOnlyChild}: GoalCardProps) {
         size={CHARACTER_SIZES[isLarge ? 'large' : 'compact'] * scale}
       />
       <View style={[styles.fill, {gap: isLarge ? SPACING.sm : SPACING.xs}]}>
-        <AppText role="heading" align="center" numberOfLines={1}>
-          {name}
-        </AppText>
+        <ChildName role="heading" variant="button" align="center" name={name} />
         <GoalStepper profile={profile} />
         <ProgressBar
           fraction={todayMinutes / dailyGoalMinutes}
@@ -126,7 +126,7 @@ export function DailyGoalScreen() {
       {profiles.length === 0 ? (
         <NoChildrenNotice />
       ) : (
-        <View style={styles.grid}>
+        <ProfileGrid>
           {profiles.map(profile => (
             <GoalCard
               key={profile.id}
@@ -134,7 +134,7 @@ export function DailyGoalScreen() {
               isOnlyChild={profiles.length === 1}
             />
           ))}
-        </View>
+        </ProfileGrid>
       )}
       <Notice tone="info" icon="lightbulb" text={t('dailyGoal.advice')} />
       {profiles.length <= MAX_PROFILES_WITH_ILLUSTRATION && (
@@ -145,16 +145,8 @@ export function DailyGoalScreen() {
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: '2%',
-    rowGap: SPACING.md,
-  },
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  card: {flexGrow: 1},
+  stepper: {width: '100%', maxWidth: MAX_STEPPER_WIDTH, alignSelf: 'center'},
   fill: {flex: 1},
-  fullWidth: {width: '100%'},
-  halfWidth: {width: '48.9%'},
-  onlyCard: {minWidth: '70%'},
 });

@@ -4,8 +4,9 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {TextButton} from '../../components/buttons/TextButton';
 import {useLayout} from '../../components/layout/LayoutContext';
-import {COLORS, PALETTES, SPACING, TEAL} from '../../config/theme';
-import {OpenSettingsButton} from './inputDevice/OpenSettingsButton';
+import {COLORS, PALETTES, SPACING} from '../../config/theme';
+import {NumberedSteps} from './NumberedSteps';
+import {OpenSettingsButton} from './OpenSettingsButton';
 import {ParentScreen} from './ParentScreen';
 import {SectionCard} from './SectionCard';
 import {TabletIllustration} from './TabletIllustration';
@@ -17,16 +18,7 @@ function Steps({steps, note}: {steps: readonly string[]; note: string}) {
   const {scale} = useLayout();
   return (
     <View style={[styles.steps, {gap: SPACING.xs * scale}]}>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <AppText variant="badge" color={TEAL.dark}>
-            {index + 1}.
-          </AppText>
-          <AppText variant="paragraph" style={styles.stepText}>
-            {step}
-          </AppText>
-        </View>
-      ))}
+      <NumberedSteps steps={steps} />
       <AppText variant="caption" color={COLORS.textSecondary}>
         {note}
       </AppText>
@@ -79,6 +71,4 @@ export function LanguageHelpScreen() {
 
 const styles = StyleSheet.create({
   steps: {flexGrow: 1},
-  step: {flexDirection: 'row', gap: SPACING.sm},
-  stepText: {flex: 1},
 });

@@ -1,16 +1,19 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '../../components/AppText';
 import type {IconName} from '../../components/art/Icon';
 import {Card} from '../../components/Card';
 import {IconWell} from '../../components/IconWell';
-import {SPACING, type Palette} from '../../config/theme';
+import {SPACING, TEAL, type Palette} from '../../config/theme';
 import {useColumnLayout} from './useColumnLayout';
 
 interface SectionCardProps {
   title: string;
   icon: IconName;
-  palette: Palette;
+  palette?: Palette;
+  /** Shown after the title. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -18,12 +21,14 @@ interface SectionCardProps {
 export function SectionCard({
   title,
   icon,
-  palette,
+  palette = TEAL,
+  trailing,
+  style,
   children,
 }: SectionCardProps) {
   const {gap, scale} = useColumnLayout();
   return (
-    <Card style={[styles.card, {padding: gap, gap: SPACING.sm * scale}]}>
+    <Card style={[styles.card, {padding: gap, gap: SPACING.sm * scale}, style]}>
       <View style={styles.heading}>
         <IconWell
           icon={icon}
@@ -31,9 +36,10 @@ export function SectionCard({
           color={palette.dark}
           backgroundColor={palette.light}
         />
-        <AppText role="heading" style={styles.title}>
+        <AppText role="heading" aria-live="polite" style={styles.title}>
           {title}
         </AppText>
+        {trailing}
       </View>
       {children}
     </Card>

@@ -8,6 +8,7 @@ import {clamp} from '../../domain/statistics';
 /** In design points. */
 const MIN_WIDTH_FOR_COLUMNS = 560;
 const MIN_TALL_HEIGHT = 480;
+const MAX_REGULAR_FONT_SCALE = 1.3;
 
 /** Describes the room inside `ParentScreen`, where large text takes as much of it as a narrow window. */
 export function useColumnLayout() {
@@ -23,6 +24,7 @@ export function useColumnLayout() {
     gap: SPACING.md * scale,
     /** Cards take the full width: they must, or there is height to spare. */
     isStacked: isNarrow || isPortrait,
+    hasLargeText: fontScale > MAX_REGULAR_FONT_SCALE,
     isTall: contentHeight / scale >= MIN_TALL_HEIGHT,
   };
 }

@@ -25,6 +25,10 @@ export const parentsHome = {
   childCount_one: '{{count}} child',
   childCount_other: '{{count}} children',
   noChildren: 'Add a child first',
+  settings: {
+    open: 'Open Settings',
+    failed: 'Settings didn’t open. Open it from your home screen.',
+  },
   report: 'Minutes, lessons and tips',
   reminders: {
     off: 'Off',

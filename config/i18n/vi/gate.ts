@@ -6,6 +6,6 @@ export const gate: typeof english = {
   question: '{{first}} nhân {{second}} bằng bao nhiêu?',
   factors: {'6': 'sáu', '7': 'bảy', '8': 'tám', '9': 'chín'},
   blockedTitle: 'Xin chờ một lát',
-  blocked_one: 'Đã trả lời sai ba lần. Hãy thử lại sau {{count}} giây.',
-  blocked_other: 'Đã trả lời sai ba lần. Hãy thử lại sau {{count}} giây.',
+  blocked_one: 'Đã trả lời sai ba lần. Ba mẹ thử lại sau {{count}} giây.',
+  blocked_other: 'Đã trả lời sai ba lần. Ba mẹ thử lại sau {{count}} giây.',
 };

@@ -4,7 +4,7 @@ export const languageHelp: typeof english = {
   languageTitle: 'Tiếng Việt hoặc English',
   languageSteps: [
     'Mở mục Solfari trong Cài đặt.',
-    'Chạm Ngôn ngữ, rồi chọn Tiếng Việt hoặc English.',
+    'Chạm vào Ngôn ngữ, rồi chọn Tiếng Việt hoặc English.',
     'Quay lại Solfari.',
   ],
   voiceTitle: 'Giọng đọc tiếng Việt rõ hơn',
@@ -16,7 +16,7 @@ export const languageHelp: typeof english = {
       'Nếu không thấy mục Ngôn ngữ, hãy thêm cả hai thứ tiếng trong Cài đặt › Cài đặt chung › Ngôn ngữ & Vùng.',
     voiceSteps: [
       'Mở Cài đặt › Trợ năng › Đọc & nói (hoặc Nội dung được đọc).',
-      'Chạm Giọng nói › Tiếng Việt, rồi tải về một giọng.',
+      'Chạm vào Giọng nói › Tiếng Việt, rồi tải về một giọng.',
       'Đóng hẳn Solfari rồi mở lại.',
     ],
   },
@@ -25,7 +25,7 @@ export const languageHelp: typeof english = {
       'Cần Android 13 trở lên. Trên bản cũ hơn, Solfari dùng ngôn ngữ của thiết bị.',
     voiceSteps: [
       'Mở Cài đặt › Hỗ trợ tiếp cận › Chuyển văn bản sang lời nói.',
-      'Chạm bánh răng › Cài đặt dữ liệu giọng nói, rồi tải Tiếng Việt.',
+      'Chạm vào bánh răng › Cài đặt dữ liệu giọng nói, rồi tải Tiếng Việt.',
       'Đóng hẳn Solfari rồi mở lại.',
     ],
   },

@@ -9,7 +9,7 @@ export const parentsHome: typeof english = {
   links: {
     Profiles: profiles.title,
     WeeklyReport: 'Báo cáo tuần',
-    Reminders: 'Nhắc luyện tập',
+    Reminders: 'Nhắc tập đàn',
     DailyGoal: 'Mục tiêu mỗi ngày',
     InputDevice: inputDevice.title,
     LearningPlan: plan.title,
@@ -26,6 +26,10 @@ export const parentsHome: typeof english = {
   childCount_one: '{{count}} bé',
   childCount_other: '{{count}} bé',
   noChildren: 'Hãy thêm bé trước',
+  settings: {
+    open: 'Mở Cài đặt',
+    failed: 'Không mở được Cài đặt. Ba mẹ mở từ màn hình chính nhé.',
+  },
   report: 'Số phút, bài học, gợi ý',
   reminders: {
     off: 'Đang tắt',
@@ -33,7 +37,7 @@ export const parentsHome: typeof english = {
     scheduleFailed: 'Chưa đặt được lời nhắc',
   },
   goal: '{{minutes}} phút mỗi ngày',
-  inputs: {midi: 'Đàn piano điện', mic: 'Micrô', screen: 'Phím trên màn hình'},
+  inputs: {midi: 'Đàn điện', mic: 'Micrô', screen: 'Phím trên màn hình'},
   plan: {
     none: 'Vùng đất đầu miễn phí',
     inactive: 'Không còn hiệu lực',

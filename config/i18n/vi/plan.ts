@@ -73,13 +73,13 @@ export const plan: typeof english = {
     },
     refused: {
       title: 'Không mở được cửa hàng',
-      text: 'Ba mẹ kiểm tra xem máy đã đăng nhập cửa hàng và cho phép mua hàng chưa.',
+      text: 'Ba mẹ kiểm tra xem thiết bị đã đăng nhập cửa hàng và cho phép mua hàng chưa.',
     },
   },
   waiting: 'Đang chờ cửa hàng xác nhận…',
   outcomes: {
     purchased: 'Cảm ơn ba mẹ! Gói học đã mở.',
-    restored: 'Đã khôi phục gói. Tiến độ học lưu riêng trên từng máy.',
+    restored: 'Đã khôi phục gói. Tiến độ học lưu riêng trên từng thiết bị.',
     pending:
       'Đang chờ duyệt hoặc thanh toán. Gói sẽ tự mở khi cửa hàng xác nhận.',
     nothingToRestore:

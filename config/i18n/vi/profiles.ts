@@ -28,7 +28,7 @@ export const profiles: typeof english = {
   delete: 'Xóa hồ sơ',
   deleteTitle: 'Xóa hồ sơ {{name}}?',
   deleteWarning:
-    'Toàn bộ sao, hình dán và lịch sử luyện tập của bé sẽ mất vĩnh viễn. Không có bản sao lưu để khôi phục.',
+    'Toàn bộ ngôi sao, hình dán và lịch sử luyện tập của bé sẽ mất vĩnh viễn. Không có bản sao lưu để khôi phục.',
   deleteConfirm: 'Xóa vĩnh viễn',
   discardTitle: 'Thoát mà không lưu?',
   discardWarning: 'Các thay đổi trong hồ sơ này chưa được lưu.',

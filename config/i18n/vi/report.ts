@@ -48,7 +48,7 @@ export const report: typeof english = {
     },
     pastWeek: {
       title: 'Tuần đó bé nghỉ tập',
-      body: 'Nghỉ một chút cũng không sao. Sao và hình dán vẫn còn nguyên.',
+      body: 'Nghỉ một chút cũng được. Ngôi sao và hình dán của bé vẫn còn nguyên.',
     },
   },
   stats: {
@@ -84,7 +84,7 @@ export const report: typeof english = {
     count_one: '{{count}} lần',
     count_other: '{{count}} lần',
     registers: {low: '{{name}} thấp', middle: '{{name}}', high: '{{name}} cao'},
-    none: 'Không có nốt nhầm nào trong tuần.',
+    none: 'Trong tuần, bé không nhầm nốt nào.',
     source: 'Chỉ tính đàn điện và phím trên màn hình, không tính micrô.',
   },
   tipTitle: 'Ba mẹ cùng bé thử nhé',

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {getLocalDate, getWeekStart} from '../../../domain/calendar';
 import {getWholeMinutes} from '../../../domain/practice/practiceWeek';
 import {calculateSum} from '../../../domain/statistics';
-import {StatCard} from '../report/StatCard';
-import {useChildRecords} from '../report/useChildRecords';
+import {StatCard} from '../StatCard';
+import {useChildRecords} from '../useChildRecords';
 import {useCurrentDate} from '../useCurrentDate';
 
 /** This week's totals over all children. */

@@ -47,8 +47,7 @@ export function LinkCard({
         </AppText>
         <AppText
           variant={isTall ? 'paragraph' : 'caption'}
-          color={COLORS.textOnNote}
-          numberOfLines={isTall || isStacked ? 2 : 1}>
+          color={COLORS.textOnNote}>
           {subtitle}
         </AppText>
       </View>

@@ -1,26 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Icon, type IconName} from '../../../components/art/Icon';
 import {Card} from '../../../components/Card';
-import {PALETTES, SPACING, TEAL} from '../../../config/theme';
+import {PALETTES, SPACING} from '../../../config/theme';
 import {useAppStore} from '../../../store/AppStoreContext';
 import {selectHasPlan} from '../../../store/selectors';
+import {Footnote} from '../Footnote';
 import {BenefitGallery} from './BenefitGallery';
 import {PLAN_CONTENTS} from './planContents';
 import {usePlanLayout} from './usePlanLayout';
-
-function Fact({icon, text}: {icon: IconName; text: string}) {
-  const {scale} = usePlanLayout();
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={18 * scale} color={TEAL.dark} />
-      <AppText variant="caption" style={styles.factText}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
 
 /** What the plan unlocks and what stays free. */
 export function PlanShowcase({style}: {style: StyleProp<ViewStyle>}) {
@@ -42,7 +30,7 @@ export function PlanShowcase({style}: {style: StyleProp<ViewStyle>}) {
         <BenefitGallery />
       </View>
       <View style={[styles.facts, {padding}]}>
-        <Fact
+        <Footnote
           icon="gift"
           text={t('plan.freeContent', {
             lessonCount: lessons.free,
@@ -51,7 +39,7 @@ export function PlanShowcase({style}: {style: StyleProp<ViewStyle>}) {
             stickerCount: freeStickerCount,
           })}
         />
-        <Fact
+        <Footnote
           icon="map"
           text={t(hasPlan ? 'plan.landOrder' : 'plan.landOrderAdvice')}
         />
@@ -68,6 +56,4 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTES.la.light,
   },
   facts: {gap: SPACING.xs},
-  fact: {flexDirection: 'row', gap: SPACING.sm},
-  factText: {flex: 1},
 });

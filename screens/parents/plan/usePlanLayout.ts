@@ -1,17 +1,8 @@
-import {useWindowDimensions} from 'react-native';
-import {useLayout} from '../../../components/layout/LayoutContext';
-
-const MIN_TALL_HEIGHT = 700;
-const MIN_TWO_COLUMN_WIDTH = 620;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+import {useColumnLayout} from '../useColumnLayout';
 
 export function usePlanLayout() {
-  const {contentWidth, height, isPortrait, scale} = useLayout();
-  const hasLargeText =
-    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
-  const isTall = height >= MIN_TALL_HEIGHT;
-  const hasTwoColumns =
-    !isPortrait && !hasLargeText && contentWidth >= MIN_TWO_COLUMN_WIDTH;
+  const {scale, isTall, isStacked, hasLargeText} = useColumnLayout();
+  const hasTwoColumns = !isStacked && !hasLargeText;
   return {
     scale,
     isTall,

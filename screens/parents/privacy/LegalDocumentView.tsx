@@ -1,9 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Character} from '../../../components/art/Character';
-import {TextButton} from '../../../components/buttons/TextButton';
 import {Card} from '../../../components/Card';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {useLanguage} from '../../../config/i18n/useLanguage';
@@ -11,7 +9,7 @@ import {LEGAL_URLS} from '../../../config/legal';
 import {PALETTES, SPACING, TEAL} from '../../../config/theme';
 import {LEGAL_DOCUMENTS, type LegalDocumentId} from '../../../content/legal';
 import {useServices} from '../../../services/ServicesContext';
-import {Notice} from '../Notice';
+import {ExternalLinkButton} from '../ExternalLinkButton';
 
 const GUIDE_CHARACTERS = {privacy: 'sol', terms: 'si', credits: 'mi'} as const;
 const CHARACTER_SIZE = 76;
@@ -19,25 +17,14 @@ const CHARACTER_SIZE = 76;
 function PublicPageLink({url}: {url: string}) {
   const {t} = useTranslation();
   const {links} = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  function openPage() {
-    setHasFailed(false);
-    links.openUrl(url).catch(() => setHasFailed(true));
-  }
-
   return (
-    <>
-      <TextButton
-        tone="secondary"
-        icon="externalLink"
-        label={t('privacy.openOnline')}
-        onPress={openPage}
-      />
-      {hasFailed && (
-        <Notice tone="warning" text={t('privacy.openFailed', {url})} />
-      )}
-    </>
+    <ExternalLinkButton
+      tone="secondary"
+      icon="externalLink"
+      label={t('privacy.openOnline')}
+      failureText={t('privacy.openFailed', {url})}
+      onOpen={() => links.openUrl(url)}
+    />
   );
 }
 

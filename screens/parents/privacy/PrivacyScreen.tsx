@@ -3,15 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/art/Icon';
-import {Button} from '../../../components/buttons/Button';
+import {ChoiceButton} from '../../../components/buttons/ChoiceButton';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {
-  COLORS,
-  RADII,
-  SPACING,
-  TEAL,
-  TOUCH_TARGETS,
-} from '../../../config/theme';
+import {COLORS, SPACING, TEAL, TOUCH_TARGETS} from '../../../config/theme';
 import type {LegalDocumentId} from '../../../content/legal';
 import type {ScreenProps} from '../../navigation/routes';
 import {ParentScreen} from '../ParentScreen';
@@ -38,20 +32,12 @@ function DocumentTabs({selectedId, onSelect}: DocumentTabsProps) {
     <View role="radiogroup" style={styles.tabs}>
       {TABS.map(({documentId, icon}) => {
         const label = t(`privacy.sections.${documentId}`);
-        const isSelected = documentId === selectedId;
-        const faceColor = isSelected ? TEAL.dark : COLORS.white;
-        const textColor = isSelected ? COLORS.white : TEAL.dark;
         return (
-          <Button
+          <ChoiceButton
             key={documentId}
-            role="radio"
             label={label}
-            isChecked={isSelected}
+            isSelected={documentId === selectedId}
             onPress={() => onSelect(documentId)}
-            radius={RADII.tile}
-            faceColor={faceColor}
-            edgeColor={isSelected ? COLORS.tealShade : COLORS.border}
-            hasBorder
             style={styles.tab}
             faceStyle={[
               styles.tabFace,
@@ -60,11 +46,11 @@ function DocumentTabs({selectedId, onSelect}: DocumentTabsProps) {
             <Icon
               name={icon}
               size={20 * scale}
-              color={textColor}
-              contrastColor={faceColor}
+              color={TEAL.dark}
+              contrastColor={COLORS.white}
             />
-            <AppText color={textColor}>{label}</AppText>
-          </Button>
+            <AppText>{label}</AppText>
+          </ChoiceButton>
         );
       })}
     </View>

@@ -16,7 +16,7 @@ const PRIVACY_URL = 'https://example.com/privacy';
 async function launchOnPrivacy(language: Language = 'en') {
   const device = await launchAsChild({language});
   await openParentArea();
-  await tap(/^(Privacy and credits|Riêng tư và ghi công)/);
+  await tap(/^(Privacy and credits|Riêng tư, bản quyền)/);
   return device;
 }
 

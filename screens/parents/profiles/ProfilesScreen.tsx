@@ -4,8 +4,8 @@ import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/art/Icon';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/buttons/Button';
+import {ChildName} from '../../../components/ChildName';
 import {IconWell} from '../../../components/IconWell';
-import {useLayout} from '../../../components/layout/LayoutContext';
 import {COLORS, PALETTES, SPACING, TEAL} from '../../../config/theme';
 import {MAX_PROFILE_COUNT, type Profile} from '../../../domain/profile';
 import {countPassed} from '../../../domain/progress/pieceProgress';
@@ -13,12 +13,23 @@ import {useAppStore} from '../../../store/AppStoreContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {Notice} from '../Notice';
 import {ParentScreen} from '../ParentScreen';
+import {ProfileGrid} from '../ProfileGrid';
+import {TabletIllustration} from '../TabletIllustration';
+import {useColumnLayout} from '../useColumnLayout';
 
-const AVATAR_SIZE = 62;
+/** In design points. */
+const AVATAR_SIZES = {short: 62, tall: 120};
+/** More cards fill a tablet by themselves. */
+const MAX_PROFILES_WITH_ILLUSTRATION = 1;
 
-function ProfileCard({profile, onPress}: {profile: Profile; onPress(): void}) {
+interface ProfileCardProps {
+  profile: Profile;
+  onPress(): void;
+}
+
+function ProfileCard({profile, onPress}: ProfileCardProps) {
   const {t} = useTranslation();
-  const {scale} = useLayout();
+  const {scale, isTall} = useColumnLayout();
   const readProgress = useAppStore(state => state.readProgress);
   const details = [
     t('profiles.lessonsPassed', {
@@ -36,17 +47,37 @@ function ProfileCard({profile, onPress}: {profile: Profile; onPress(): void}) {
       faceStyle={styles.cardFace}>
       <Avatar
         characterKey={profile.avatarCharacter}
-        size={AVATAR_SIZE * scale}
+        size={AVATAR_SIZES[isTall ? 'tall' : 'short'] * scale}
       />
       <View style={styles.text}>
-        <AppText variant="button" numberOfLines={2}>
-          {profile.name}
-        </AppText>
+        <ChildName variant="button" name={profile.name} />
         <AppText variant="caption" color={COLORS.textSecondary}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <Icon name="edit" size={22 * scale} color={TEAL.dark} />
+    </Button>
+  );
+}
+
+function AddProfileCard({onPress}: {onPress(): void}) {
+  const {t} = useTranslation();
+  const {isTall} = useColumnLayout();
+  return (
+    <Button
+      label={t('profiles.add')}
+      onPress={onPress}
+      style={styles.card}
+      faceStyle={styles.cardFace}>
+      <IconWell
+        icon="plus"
+        size={AVATAR_SIZES[isTall ? 'tall' : 'short']}
+        color={TEAL.dark}
+        backgroundColor={TEAL.light}
+      />
+      <AppText variant="button" color={TEAL.dark} style={styles.text}>
+        {t('profiles.add')}
+      </AppText>
     </Button>
   );
 }
@@ -57,7 +88,7 @@ export function ProfilesScreen({navigation}: ScreenProps<'Profiles'>) {
   const isFull = profiles.length >= MAX_PROFILE_COUNT;
   return (
     <ParentScreen title={t('profiles.title')}>
-      <View style={styles.grid}>
+      <ProfileGrid>
         {profiles.map(profile => (
           <ProfileCard
             key={profile.id}
@@ -68,23 +99,11 @@ export function ProfilesScreen({navigation}: ScreenProps<'Profiles'>) {
           />
         ))}
         {!isFull && (
-          <Button
-            label={t('profiles.add')}
+          <AddProfileCard
             onPress={() => navigation.navigate('ProfileEditor')}
-            style={styles.card}
-            faceStyle={styles.cardFace}>
-            <IconWell
-              icon="plus"
-              size={AVATAR_SIZE}
-              color={TEAL.dark}
-              backgroundColor={TEAL.light}
-            />
-            <AppText variant="button" color={TEAL.dark} style={styles.text}>
-              {t('profiles.add')}
-            </AppText>
-          </Button>
+          />
         )}
-      </View>
+      </ProfileGrid>
       {isFull && (
         <Notice
           tone="info"
@@ -92,18 +111,15 @@ export function ProfilesScreen({navigation}: ScreenProps<'Profiles'>) {
         />
       )}
       <Notice tone="info" icon="lock" text={t('profiles.localOnly')} />
+      {profiles.length <= MAX_PROFILES_WITH_ILLUSTRATION && (
+        <TabletIllustration characterKey="fa" />
+      )}
     </ParentScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.md,
-  },
-  card: {width: '49%'},
+  card: {flexGrow: 1},
   cardFace: {
     flexDirection: 'row',
     gap: SPACING.md,

@@ -8,7 +8,7 @@ import {
   compareWeeks,
   type WeekChange,
 } from '../../../domain/report/compareWeeks';
-import {StatCard, type StatName} from './StatCard';
+import {StatCard, type StatName} from '../StatCard';
 import type {WeeklyReport} from './useWeeklyReport';
 
 const STAT_NAMES = ['minutes', 'passedLessonCount', 'goalDayCount'] as const;

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/art/Icon';
 import {useLayout} from '../../../components/layout/LayoutContext';
-import {COLORS, SPACING} from '../../../config/theme';
+import {SPACING} from '../../../config/theme';
 import {MAX_PROFILE_COUNT} from '../../../domain/profile';
+import {MIN_CHILD_TAB_WIDTH} from '../ChildTab';
+import {Footnote} from '../Footnote';
 import {NoChildrenNotice} from '../NoChildrenNotice';
 import {ParentScreen} from '../ParentScreen';
 import {useColumnLayout} from '../useColumnLayout';
@@ -16,31 +16,15 @@ import {WeekStats} from './WeekStats';
 import {WeekSwitcher} from './WeekSwitcher';
 
 /** In design points. */
-const MIN_TAB_WIDTH = 140;
 const STATS_WIDTH = 196;
 const TAB_WIDTH_FRACTION = 0.21;
 
-function LocalDataNote() {
-  const {t} = useTranslation();
-  const {scale} = useLayout();
-  return (
-    <View style={styles.note}>
-      <Icon name="lock" size={18 * scale} color={COLORS.textSecondary} />
-      <AppText
-        variant="caption"
-        color={COLORS.textSecondary}
-        style={styles.fill}>
-        {t('report.localOnly')}
-      </AppText>
-    </View>
-  );
-}
-
 function WeekOverview({report}: {report: WeeklyReport}) {
+  const {t} = useTranslation();
   const {contentWidth} = useLayout();
   const {gap, scale, textScale, isStacked, isTall} = useColumnLayout();
   const tabWidth = Math.max(
-    MIN_TAB_WIDTH * textScale,
+    MIN_CHILD_TAB_WIDTH * textScale,
     contentWidth * TAB_WIDTH_FRACTION,
   );
 
@@ -67,7 +51,13 @@ function WeekOverview({report}: {report: WeeklyReport}) {
     <View style={[styles.growing, styles.row, {gap}]}>
       <View role="radiogroup" style={{width: tabWidth, gap: columnGap}}>
         <ChildTabs report={report} />
-        {hasRoomForNote && <LocalDataNote />}
+        {hasRoomForNote && (
+          <Footnote
+            icon="lock"
+            text={t('report.localOnly')}
+            style={styles.note}
+          />
+        )}
       </View>
       <View style={styles.fill}>
         <ChartCard report={report} />
@@ -103,10 +93,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   wrappingRow: {flexDirection: 'row', flexWrap: 'wrap'},
   fill: {flex: 1},
-  note: {
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    marginTop: 'auto',
-    padding: SPACING.xs,
-  },
+  note: {marginTop: 'auto', padding: SPACING.xs},
 });

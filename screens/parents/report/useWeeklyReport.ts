@@ -8,8 +8,8 @@ import {
 } from '../../../domain/calendar';
 import {clampDate, getFirstWeekStart} from '../../../domain/report/reportWeeks';
 import {useAppStore} from '../../../store/AppStoreContext';
+import {useChildRecords} from '../useChildRecords';
 import {useCurrentDate} from '../useCurrentDate';
-import {useChildRecords} from './useChildRecords';
 
 /** Holds the selected child and week, and returns their report; null when there is no profile. */
 export function useWeeklyReport() {

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
-import {IconWell} from '../../../components/IconWell';
-import {COLORS, PALETTES, SPACING, TEAL} from '../../../config/theme';
-import {useColumnLayout} from '../useColumnLayout';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {IconWell} from '../../components/IconWell';
+import {COLORS, PALETTES, SPACING, TEAL} from '../../config/theme';
+import {useColumnLayout} from './useColumnLayout';
 
 const STAT_STYLES = {
   minutes: {icon: 'clock', palette: TEAL},

@@ -1,13 +1,10 @@
 import {useMemo} from 'react';
-import type {LocalDate} from '../../../domain/calendar';
-import type {PracticeWeek} from '../../../domain/practice/practiceWeek';
-import type {Profile} from '../../../domain/profile';
-import type {ProgressById} from '../../../domain/progress/pieceProgress';
-import {
-  summarizeWeek,
-  type WeekSummary,
-} from '../../../domain/report/weekSummary';
-import {useAppStore} from '../../../store/AppStoreContext';
+import type {LocalDate} from '../../domain/calendar';
+import type {PracticeWeek} from '../../domain/practice/practiceWeek';
+import type {Profile} from '../../domain/profile';
+import type {ProgressById} from '../../domain/progress/pieceProgress';
+import {summarizeWeek, type WeekSummary} from '../../domain/report/weekSummary';
+import {useAppStore} from '../../store/AppStoreContext';
 
 export interface ChildRecords {
   readonly profile: Profile;
