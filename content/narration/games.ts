@@ -21,7 +21,7 @@ export const GAME_LINES = {
   },
   gameOver: {
     en: 'Look at all your stars! Tap the pink button to play again.',
-    vi: 'Con có sao rồi này! Con chạm vào nút màu hồng để chơi lại nhé!',
+    vi: 'Con được ngôi sao rồi này! Con chạm vào nút màu hồng để chơi lại nhé!',
   },
   gameNoScore: {
     en: 'Good try! Tap the light bulb to see how, or the pink button to play again.',
@@ -70,6 +70,10 @@ export const GAME_LINES = {
     en: 'The second note went low. Tap the turtle, down in the sea!',
     vi: 'Nốt sau thấp hơn. Con chạm vào bạn Rùa dưới biển nhé!',
   },
+  highLowQuestion: {
+    en: 'If it goes high, tap the owl. If it goes low, tap the turtle. Listen!',
+    vi: 'Nốt sau cao hơn thì con chạm vào bạn Cú, thấp hơn thì chạm vào bạn Rùa. Con nghe nhé!',
+  },
   highLowWentHigh: {en: 'It went high.', vi: 'Cao hơn đấy.'},
   highLowWentLow: {en: 'It went low.', vi: 'Thấp hơn đấy.'},
   tapAlongIntroListen: {
@@ -81,7 +85,7 @@ export const GAME_LINES = {
     vi: 'Con chờ bốn tiếng tích, rồi gõ giống Mèo Mi lên trống lớn, hoặc phím đàn nào cũng được.',
   },
   tapAlongListen: {en: 'Listen!', vi: 'Nghe nhé!'},
-  tapAlongYourTurn: {en: 'Get ready to tap!', vi: 'Con sắp gõ nhé!'},
+  tapAlongYourTurn: {en: 'Get ready to tap!', vi: 'Chuẩn bị gõ nào!'},
   tapAlongGoodTry: {en: 'Good try!', vi: 'Cố lên nào!'},
   freePlayWelcome: {
     en: 'Play any key, and your friends will sing!',

@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {Picture} from '../../components/art/Picture';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {RADII, TEAL} from '../../config/theme';
-import {CHARACTER_KEYS} from '../../domain/characters';
 import {getItemAt} from '../../domain/getItemAt';
 import {MIDDLE_C, SEMITONES_PER_OCTAVE} from '../../domain/music/pitch';
 import {useAppStore} from '../../store/AppStoreContext';
+import {listCharacterRows} from '../characterRows';
 import {ChildHeader} from '../ChildHeader';
 import {useKeepAwake} from '../hooks/useKeepAwake';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
@@ -24,11 +24,14 @@ const RANGE = {
   highestMidi: MIDDLE_C + SEMITONES_PER_OCTAVE,
 };
 
+/** Of a singer's width: room for the note bubbles of the lower row. */
+const ROW_GAP_RATIO = 0.36;
+
 /** The keyboard with no task. It is not practice time. */
 export function FreePlayScreen() {
   const {t} = useTranslation();
   const layout = useLayout();
-  const {height, insets, contentWidth, scale} = layout;
+  const {height, insets, contentWidth, isPortrait, scale} = layout;
   const selectInputKind = useAppStore(state => state.selectInputKind);
   const speakPrompt = useSpokenPrompt(['freePlayWelcome']);
   const {activeKind, readyKinds, isMicrophoneFallback, pressedKeys} =
@@ -40,9 +43,11 @@ export function FreePlayScreen() {
   useKeepAwake();
   const keyboardHeight = Math.min(height * 0.35, 250 * scale);
   const panelHeight = getPianoPanelHeight(keyboardHeight, layout);
+  const rows = listCharacterRows(isPortrait);
+  const columnCount = Math.max(...rows.map(row => row.length));
   const singerWidth = Math.min(
-    contentWidth / CHARACTER_KEYS.length,
-    height * 0.22,
+    contentWidth / columnCount,
+    height * (isPortrait ? 0.145 : 0.22),
   );
 
   function selectNextInput() {
@@ -66,6 +71,7 @@ export function FreePlayScreen() {
             left: insets.left,
             width: contentWidth,
             bottom: panelHeight - 4 * scale,
+            gap: singerWidth * ROW_GAP_RATIO,
           },
         ]}>
         <View style={styles.rainbow}>
@@ -74,13 +80,17 @@ export function FreePlayScreen() {
             width={Math.min(contentWidth, height * 0.96)}
           />
         </View>
-        {CHARACTER_KEYS.map(characterKey => (
-          <Singer
-            key={characterKey}
-            characterKey={characterKey}
-            width={singerWidth}
-            pressedKeys={pressedKeys}
-          />
+        {rows.map((characterKeys, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {characterKeys.map(characterKey => (
+              <Singer
+                key={characterKey}
+                characterKey={characterKey}
+                width={singerWidth}
+                pressedKeys={pressedKeys}
+              />
+            ))}
+          </View>
         ))}
       </View>
       <PlayablePiano
@@ -98,11 +108,8 @@ export function FreePlayScreen() {
 }
 
 const styles = StyleSheet.create({
-  choir: {
-    position: 'absolute',
-    flexDirection: 'row',
-    justifyContent: 'space-evenly',
-  },
+  choir: {position: 'absolute'},
+  row: {flexDirection: 'row', justifyContent: 'space-evenly'},
   rainbow: {
     position: 'absolute',
     left: 0,

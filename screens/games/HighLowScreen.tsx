@@ -1,9 +1,11 @@
+import {useState} from 'react';
 import {
   advanceHighLow,
   applyHighLowChoice,
   startHighLow,
   type Direction,
 } from '../../domain/games/highLow';
+import {useTimeout} from '../hooks/useTimeout';
 import {getHighLowCue} from './highLow/highLowCues';
 import {HIGH_LOW_DEMO} from './highLow/highLowDemo';
 import {HighLowScene} from './highLow/HighLowScene';
@@ -13,10 +15,23 @@ import {useCue} from './round/useCue';
 import {useGameState} from './round/useGameState';
 import {useRound} from './round/useRound';
 
+/** After this long without a choice, the child is told what to do. */
+const IDLE_TIMEOUT_MS = 7000;
+
 function HighLowRound(props: RoundProps) {
   const round = useRound();
   const [state, applyInput] = useGameState(round, startHighLow, advanceHighLow);
-  const repeatCue = useCue(round.isRunning ? getHighLowCue(state) : null);
+  const [idleQuestionIndex, setIdleQuestionIndex] = useState<number | null>(
+    null,
+  );
+  useTimeout(
+    round.isRunning && state.phase === 'choosing' ? IDLE_TIMEOUT_MS : null,
+    () => setIdleQuestionIndex(state.questionIndex),
+  );
+  const isIdle = idleQuestionIndex === state.questionIndex;
+  const repeatCue = useCue(
+    round.isRunning ? getHighLowCue(state, isIdle) : null,
+  );
 
   function chooseDirection(direction: Direction) {
     applyInput((current, nowMs) =>

@@ -19,9 +19,9 @@ import {GameFlow} from './round/GameFlow';
 import {RoundFrame, type RoundProps} from './round/RoundFrame';
 import {useCue} from './round/useCue';
 import {useRound} from './round/useRound';
+import {getTapAlongCue, listTurnSounds} from './tapAlong/tapAlongCues';
 import {TAP_ALONG_DEMO} from './tapAlong/tapAlongDemo';
 import {TapAlongScene} from './tapAlong/TapAlongScene';
-import {getTapAlongCue, listTurnSounds} from './tapAlong/turnCues';
 
 function TapAlongRound(props: RoundProps) {
   const {clock, pianoSampler, random} = useServices();
@@ -29,7 +29,7 @@ function TapAlongRound(props: RoundProps) {
   const [state, setState] = useState(() => startTapAlong(random));
   const [tapCount, setTapCount] = useState(0);
   const [replayCount, setReplayCount] = useState(0);
-  const turnOriginMs = useRef(0);
+  const turnOriginMsRef = useRef(0);
   const isJudged = getTurnPhase(state.beat) === 'judged';
   const isTurnRunning = round.isRunning && !isJudged;
 
@@ -39,7 +39,7 @@ function TapAlongRound(props: RoundProps) {
       return undefined;
     }
     const playback = pianoSampler.playSequence(listTurnSounds(state.rhythm));
-    turnOriginMs.current = playback.originMs;
+    turnOriginMsRef.current = playback.originMs;
     setState(restartTurn);
     const timers = TURN_BEATS.map(beat =>
       setTimeout(
@@ -53,9 +53,11 @@ function TapAlongRound(props: RoundProps) {
     };
   }, [clock, isTurnRunning, pianoSampler, replayCount, state.rhythm]);
 
+  const isTimeUp = () => round.getElapsedMs() >= ROUND_DURATION_MS;
+
   // The round ends between turns, so that the last rhythm is never cut off.
   useTimeout(round.isRunning && isJudged ? FEEDBACK_MS : null, () => {
-    if (round.getElapsedMs() >= ROUND_DURATION_MS) {
+    if (isTimeUp()) {
       round.end();
     } else {
       setState(startNextTurn(state, random));
@@ -64,10 +66,17 @@ function TapAlongRound(props: RoundProps) {
   useCue(round.isRunning ? getTapAlongCue(state) : null);
 
   function registerTap(timestampMs: number) {
-    const turnTimeMs = timestampMs - turnOriginMs.current;
+    const turnTimeMs = timestampMs - turnOriginMsRef.current;
     round.registerInput();
     setTapCount(count => count + 1);
     setState(current => applyTap(current, turnTimeMs));
+  }
+
+  /** A replay after the time is up would let the round go on without end. */
+  function replayTurn() {
+    if (!isTimeUp()) {
+      setReplayCount(count => count + 1);
+    }
   }
 
   function tapDrum() {
@@ -93,7 +102,7 @@ function TapAlongRound(props: RoundProps) {
         state={state}
         tapCount={tapCount}
         onTap={tapDrum}
-        onHearAgain={() => setReplayCount(replayCount + 1)}
+        onHearAgain={replayTurn}
       />
     </RoundFrame>
   );

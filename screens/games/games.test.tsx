@@ -231,6 +231,24 @@ describe('High or Low', () => {
     expect(device.narration.spokenLineIds.at(-1)).toMatch(/^highLowWent/);
     expect(sequences.at(-1)).toEqual(sequences.at(-2));
   });
+
+  it('says what to do after 7 s without a choice', async () => {
+    const {narration} = await openGames();
+    await startGame('High or Low');
+    await advanceTime(800);
+    await advanceTime(7000);
+    expect(narration.spokenLineIds.at(-1)).toBe('highLowQuestion');
+  });
+
+  it('repeats the notes from the hear-again button', async () => {
+    const {pianoSampler} = await openGames();
+    await startGame('High or Low');
+    const sequenceCount = pianoSampler.sequences.length;
+    await tap('Hear it again');
+    expect(pianoSampler.sequences.slice(sequenceCount)).toEqual([
+      pianoSampler.sequences[sequenceCount - 1],
+    ]);
+  });
 });
 
 describe('Tap Along', () => {
@@ -248,6 +266,16 @@ describe('Tap Along', () => {
     expect(device.narration.spokenLineIds.at(-1)).toBe('gameTimeUp');
     await finishRound();
     expectScore(fullScore);
+  });
+
+  it('ends after the turn in progress, however often it is replayed', async () => {
+    const {narration} = await openGames();
+    await startGame('Tap Along');
+    for (let replayIndex = 0; replayIndex < 14; replayIndex += 1) {
+      await advanceTime(4650);
+      await tap('Hear it again');
+    }
+    expect(narration.spokenLineIds).toContain('gameTimeUp');
   });
 
   it('takes any key of a piano', async () => {

@@ -14,16 +14,15 @@ import {CelebrationBackdrop} from '../../components/motion/CelebrationBackdrop';
 import {Entrance} from '../../components/motion/Motion';
 import {Pill} from '../../components/Pill';
 import {PALETTES, PINK, SPACING, TEAL} from '../../config/theme';
-import {CHARACTER_KEYS} from '../../domain/characters';
 import {getWholeMinutes} from '../../domain/practice/practiceWeek';
 import {useAppStore} from '../../store/AppStoreContext';
+import {listCharacterRows} from '../characterRows';
 import {useSoundEffects} from '../hooks/useSoundEffects';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
 import {useBackInterceptor} from '../navigation/useBackInterceptor';
 
 /** Of the size of a character. */
 const PITCH_RATIO = 0.68;
-const PORTRAIT_ROWS = [CHARACTER_KEYS.slice(0, 3), CHARACTER_KEYS.slice(3)];
 
 export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
   const {t} = useTranslation();
@@ -33,7 +32,7 @@ export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
   const speakPrompt = useSpokenPrompt(['goalReached']);
   useBackInterceptor(true, onDismiss);
   useEffect(() => playEffect('celebration'), [playEffect]);
-  const rows = isPortrait ? PORTRAIT_ROWS : [CHARACTER_KEYS];
+  const rows = listCharacterRows(isPortrait);
   const characterSize = contentWidth * (isPortrait ? 0.33 : 0.2);
 
   return (

@@ -4,7 +4,7 @@ import {FreePlayScreen} from '../games/FreePlayScreen';
 import {GamesScreen} from '../games/GamesScreen';
 import {HighLowScreen} from '../games/HighLowScreen';
 import {TapAlongScreen} from '../games/TapAlongScreen';
-import {LandCompleteScreen} from '../LandCompleteScreen';
+import {LandCompleteScreen} from '../landComplete/LandCompleteScreen';
 import {LessonIntroScreen} from '../lesson/LessonIntroScreen';
 import {PlayScreen} from '../lesson/PlayScreen';
 import {ResultScreen} from '../lesson/ResultScreen';

@@ -86,7 +86,10 @@ export function FindKeyScene({state, input, onHearAgain}: FindKeySceneProps) {
   const keyboardHeight = Math.min(height * 0.37, 250 * scale);
   const panelHeight = getPianoPanelHeight(keyboardHeight, layout);
   const skyHeight = height - panelHeight - getSceneTop(layout);
-  const callerSize = Math.min(skyHeight * 1.12, contentWidth * 0.42);
+  const callerSize = Math.min(
+    skyHeight * 1.12,
+    contentWidth * (layout.isPortrait ? 0.58 : 0.42),
+  );
   const callerLeft = width / 2 - callerSize * 0.78;
 
   return (

@@ -26,15 +26,16 @@ export function listPairSounds({
   }));
 }
 
-export function getHighLowCue({
-  phase,
-  notes,
-  questionIndex,
-}: HighLowState): Cue {
+export function getHighLowCue(
+  {phase, notes, questionIndex}: HighLowState,
+  isIdle: boolean,
+): Cue {
   switch (phase) {
     case 'firstNote':
     case 'choosing':
-      return {sounds: listPairSounds(notes)};
+      return isIdle
+        ? {lineId: 'highLowQuestion', soundsAfterLine: listPairSounds(notes)}
+        : {sounds: listPairSounds(notes)};
     case 'interrupted':
       return {lineId: 'gameListenFirst'};
     case 'correct':

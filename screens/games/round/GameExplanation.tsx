@@ -1,4 +1,3 @@
-import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Scenery} from '../../../components/art/Scenery';
@@ -7,66 +6,12 @@ import {HEADER_HEIGHT} from '../../../components/Header';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {COLORS, getShadow, RADII, SPACING} from '../../../config/theme';
 import type {GameId} from '../../../domain/games/gameId';
-import {getItemAt} from '../../../domain/getItemAt';
-import {useServices} from '../../../services/ServicesContext';
 import {ChildHeader} from '../../ChildHeader';
-import {useIsInBackground} from '../../hooks/useIsInBackground';
-import {useNarrator} from '../../hooks/useNarrator';
-import {usePlaybackSlot} from '../../hooks/usePlaybackSlot';
-import {useTimeout} from '../../hooks/useTimeout';
 import {GAME_THEMES} from '../gameThemes';
-import type {Cue} from './useCue';
+import {useDemo, type DemoStep} from './useDemo';
 
 const BUTTON_AREA_SIZE = 112;
 const FRAME_WIDTH = 6;
-
-/** Lasts `durationMs`, or else until its line ends. Its sounds play on through later steps. */
-export interface DemoStep extends Pick<Cue, 'lineId' | 'sounds'> {
-  readonly scene: ReactNode;
-  readonly durationMs?: number;
-}
-
-/** Plays the steps in order, then invites the child to start. */
-function useDemo(steps: readonly DemoStep[]) {
-  const {pianoSampler} = useServices();
-  const narrator = useNarrator();
-  const slot = usePlaybackSlot();
-  // An object, so that a restart during the first step is a change too.
-  const [position, setPosition] = useState({index: 0});
-  const step = steps[position.index];
-  const advance = () => setPosition({index: position.index + 1});
-
-  function restart() {
-    slot.stop();
-    setPosition({index: 0});
-  }
-
-  const playStep = useEffectEvent(() => {
-    if (!step) {
-      narrator.speak(['gameStart']);
-      return;
-    }
-    if (step.sounds) {
-      slot.hold(pianoSampler.playSequence(step.sounds));
-    }
-    if (step.lineId) {
-      narrator.speak([step.lineId], advance);
-    }
-  });
-  const isInBackground = useIsInBackground();
-  useEffect(() => {
-    if (!isInBackground) {
-      playStep();
-    }
-  }, [isInBackground, position]);
-  useTimeout(
-    isInBackground ? null : (step?.durationMs ?? null),
-    advance,
-    position,
-  );
-
-  return {scene: (step ?? getItemAt(steps, steps.length - 1)).scene, restart};
-}
 
 interface GameExplanationProps {
   gameId: GameId;

@@ -3,9 +3,10 @@ import type {GameId} from '../../../domain/games/gameId';
 import {useAppStore, useAppStoreApi} from '../../../store/AppStoreContext';
 import {WithGoalCelebration} from '../../goal/WithGoalCelebration';
 import {DoubleTapGuard} from '../../navigation/DoubleTapGuard';
-import {GameExplanation, type DemoStep} from './GameExplanation';
+import {GameExplanation} from './GameExplanation';
 import {GameResult} from './GameResult';
 import type {RoundProps} from './RoundFrame';
+import type {DemoStep} from './useDemo';
 
 type FlowStep =
   {kind: 'explanation'} | {kind: 'round'} | {kind: 'result'; score: number};

@@ -28,18 +28,20 @@ export interface Round {
 
 function useStopwatch(isRunning: boolean): () => number {
   const {clock} = useServices();
-  const completedMs = useRef(0);
-  const startMs = useRef<number | null>(null);
+  const completedMsRef = useRef(0);
+  const startMsRef = useRef<number | null>(null);
   const getElapsedMs = useCallback(
     () =>
-      completedMs.current +
-      (startMs.current === null ? 0 : clock.getMonotonicMs() - startMs.current),
+      completedMsRef.current +
+      (startMsRef.current === null
+        ? 0
+        : clock.getMonotonicMs() - startMsRef.current),
     [clock],
   );
   // A layout effect, so that the round's other effects read the new state.
   useLayoutEffect(() => {
-    completedMs.current = getElapsedMs();
-    startMs.current = isRunning ? clock.getMonotonicMs() : null;
+    completedMsRef.current = getElapsedMs();
+    startMsRef.current = isRunning ? clock.getMonotonicMs() : null;
   }, [clock, getElapsedMs, isRunning]);
   return getElapsedMs;
 }

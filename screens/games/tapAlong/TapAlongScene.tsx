@@ -18,7 +18,7 @@ import {Praise} from '../Praise';
 import {getSceneTop} from '../round/RoundFrame';
 import {Drum} from './Drum';
 import {LanternString} from './LanternString';
-import {getFeedbackLineId} from './turnCues';
+import {getFeedbackLineId} from './tapAlongCues';
 import {TurnSign} from './TurnSign';
 
 const POSES = {

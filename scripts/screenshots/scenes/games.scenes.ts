@@ -28,8 +28,8 @@ async function startRound(app: PreviewDriver) {
 
 /** Advances in steps, so that React schedules the timer that follows each one. */
 async function advanceClock({page}: PreviewDriver, durationMs: number) {
-  for (let leftMs = durationMs; leftMs > 0; leftMs -= 400) {
-    await page.clock.fastForward(Math.min(leftMs, 400));
+  for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= 400) {
+    await page.clock.fastForward(Math.min(remainingMs, 400));
     await page.waitForTimeout(30);
   }
 }

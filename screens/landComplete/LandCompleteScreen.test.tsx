@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {getLesson} from '../content';
-import {createFakeBilling} from '../dev/billing.fake';
-import {LESSONS_PER_LAND} from '../domain/course';
+import {getLesson} from '../../content';
+import {createFakeBilling} from '../../dev/billing.fake';
+import {LESSONS_PER_LAND} from '../../domain/course';
 import {
   advanceTime,
   applyEvent,
@@ -10,9 +10,9 @@ import {
   pressBack,
   queryControl,
   tap,
-} from '../test/appDriver';
-import {FAKE_CLIP_DURATION_MS} from '../test/audio.fake';
-import {openLesson} from '../test/lessonDriver';
+} from '../../test/appDriver';
+import {FAKE_CLIP_DURATION_MS} from '../../test/audio.fake';
+import {openLesson} from '../../test/lessonDriver';
 
 jest.useFakeTimers();
 

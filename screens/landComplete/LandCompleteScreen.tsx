@@ -1,22 +1,22 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Scenery} from '../components/art/Scenery';
-import {CheeringCast} from '../components/CheeringCast';
-import {useLayout} from '../components/layout/LayoutContext';
-import {CelebrationBackdrop} from '../components/motion/CelebrationBackdrop';
-import {SPACING} from '../config/theme';
-import {getLand, LANDS} from '../content';
-import type {Land} from '../domain/course';
-import {getLandAccess, type AccessContext} from '../domain/progress/access';
-import {useAccessContext} from './hooks/useAccessContext';
-import {useSoundEffects} from './hooks/useSoundEffects';
-import {useSpokenPrompt} from './hooks/useSpokenPrompt';
-import {Award} from './landComplete/Award';
-import {calculateLandCompleteLayout} from './landComplete/landCompleteLayout';
-import {NextActions} from './landComplete/NextActions';
-import {SummaryCard} from './landComplete/SummaryCard';
-import type {ScreenProps} from './navigation/routes';
-import {useBackInterceptor} from './navigation/useBackInterceptor';
+import {Scenery} from '../../components/art/Scenery';
+import {CheeringCast} from '../../components/CheeringCast';
+import {useLayout} from '../../components/layout/LayoutContext';
+import {CelebrationBackdrop} from '../../components/motion/CelebrationBackdrop';
+import {SPACING} from '../../config/theme';
+import {getLand, LANDS} from '../../content';
+import type {Land} from '../../domain/course';
+import {getLandAccess, type AccessContext} from '../../domain/progress/access';
+import {useAccessContext} from '../hooks/useAccessContext';
+import {useSoundEffects} from '../hooks/useSoundEffects';
+import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {Award} from './Award';
+import {calculateLandCompleteLayout} from './landCompleteLayout';
+import {NextActions} from './NextActions';
+import {SummaryCard} from './SummaryCard';
+import type {ScreenProps} from '../navigation/routes';
+import {useBackInterceptor} from '../navigation/useBackInterceptor';
 
 function findOpenNextLand(
   landId: number,
