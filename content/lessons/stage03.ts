@@ -16,9 +16,8 @@ export const STAGE_3_LESSONS = defineLessons(3, [
     tempoBpm: 76,
     beatsPerMeasure: 4,
     left: {
-      notes: `C3:1 C3:1 E3:2 | C3:1 C3:1 E3:2 |
-        D3:1 D3:1 E3:2 | D3:1 D3:1 C3:2 |`,
-      fingers: '553 | 553 | 443 | 445 |',
+      notes: 'C3:1 C3:1 E3:2 | C3:1 C3:1 E3:2 | D3:1 D3:1 E3:1 D3:1 | C3:4 |',
+      fingers: '553 | 553 | 4434 | 5 |',
     },
   },
   {
@@ -47,13 +46,13 @@ export const STAGE_3_LESSONS = defineLessons(3, [
     beatsPerMeasure: 4,
     right: {
       notes: `C4:1 D4:1 E4:2 | r:4 | E4:1 F4:1 G4:2 | r:4 |
-        G4:1 F4:1 E4:2 | r:4 | E4:1 D4:1 C4:2 | r:4 |`,
-      fingers: '123 | - | 345 | - | 543 | - | 321 | - |',
+        F4:2 D4:2 | r:4 | E4:1 D4:1 C4:2 | r:4 |`,
+      fingers: '123 | - | 345 | - | 42 | - | 321 | - |',
     },
     left: {
       notes: `r:4 | C3:1 D3:1 E3:2 | r:4 | E3:1 F3:1 G3:2 |
-        r:4 | G3:1 F3:1 E3:2 | r:4 | E3:1 D3:1 C3:2 |`,
-      fingers: '- | 543 | - | 321 | - | 123 | - | 345 |',
+        r:4 | F3:2 D3:2 | r:4 | E3:1 D3:1 C3:2 |`,
+      fingers: '- | 543 | - | 321 | - | 24 | - | 345 |',
     },
   },
   {
@@ -67,7 +66,7 @@ export const STAGE_3_LESSONS = defineLessons(3, [
     },
   },
   {
-    title: {en: 'The Bumblebee Hums', vi: 'Ong bầu hát trầm'},
+    title: {en: 'The Bumblebee Hums', vi: 'Ong bầu vo ve'},
     tempoBpm: 84,
     beatsPerMeasure: 4,
     left: {

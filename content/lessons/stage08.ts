@@ -17,14 +17,14 @@ export const STAGE_8_LESSONS = defineLessons(8, [
     tempoBpm: 72,
     beatsPerMeasure: 4,
     right: {
-      notes: `E4:1 E4:0.5 F4:0.5 G4:2 | r:4 | F4:1 E4:0.5 D4:0.5 E4:2 | r:4 |
+      notes: `E4:1 E4:0.5 F4:0.5 G4:2 | r:4 | F4:1 E4:0.5 E4:0.5 D4:0.5 D4:0.5 D4:1 | r:4 |
         D4:1 D4:0.5 E4:0.5 C4:2 | r:4 |`,
-      fingers: '3345 | - | 4323 | - | 2231 | - |',
+      fingers: '3345 | - | 433222 | - | 2231 | - |',
     },
     left: {
-      notes: `r:4 | E3:1 E3:0.5 F3:0.5 G3:2 | r:4 | F3:1 E3:0.5 D3:0.5 E3:2 |
+      notes: `r:4 | E3:1 E3:0.5 F3:0.5 G3:2 | r:4 | F3:1 E3:0.5 E3:0.5 D3:0.5 D3:0.5 D3:1 |
         r:4 | D3:1 D3:0.5 E3:0.5 C3:2 |`,
-      fingers: '- | 3321 | - | 2343 | - | 4435 |',
+      fingers: '- | 3321 | - | 233444 | - | 4435 |',
     },
   },
   {

@@ -6,15 +6,11 @@ export const STAGE_9_LESSONS = defineLessons(9, [
     title: {en: 'The Big Drum', vi: 'Chiếc trống cái'},
     tempoBpm: 72,
     beatsPerMeasure: 4,
-    right: {
-      notes: `G4:2 A4:2 | G4:4 | G4:2 F4:1 D4:1 | C4:4 |
-        G4:2 A4:2 | G4:4 | A4:1 G4:1 F4:1 D4:1 | C4:4 |`,
-      fingers: '45 | 4 | 432 | 1 | 45 | 4 | 5432 | 1 |',
-    },
     left: {
-      notes: `C3+G3:4 | C3+G3:2 C3+G3:2 | C3+G3:4 | C3+G3:2 C3+G3:2 |
-        C3+G3:4 | C3+G3:2 C3+G3:2 | C3+G3:4 | C3+G3:4 |`,
-      fingers: '51 | 5151 | 51 | 5151 | 51 | 5151 | 51 | 51 |',
+      notes: `C3+G3:2 C3+G3:2 | C3+G3:4 | C3+G3:2 C3+G3:2 | C3+G3:4 |
+        C3+G3:1 C3+G3:1 C3+G3:2 | C3+G3:1 C3+G3:1 C3+G3:2 |
+        C3+G3:2 C3+G3:2 | C3+G3:4 |`,
+      fingers: '5151 | 51 | 5151 | 51 | 515151 | 515151 | 5151 | 51 |',
     },
   },
   {
@@ -22,9 +18,9 @@ export const STAGE_9_LESSONS = defineLessons(9, [
     tempoBpm: 76,
     beatsPerMeasure: 4,
     right: {
-      notes: `C4:1 C4:1 A4:2 | C4:1 C4:1 A4:2 | G4:1 A4:1 G4:1 F4:1 | G4:4 |
-        C4:1 C4:1 A4:2 | C4:1 C4:1 G4:2 | G4:1 F4:1 D4:1 D4:1 | C4:4 |`,
-      fingers: '115 | 115 | 4543 | 4 | 115 | 114 | 4322 | 1 |',
+      notes: `C4:1 C4:1 G4:2 | C4:1 C4:1 G4:2 | G4:1 A4:1 G4:1 F4:1 | G4:4 |
+        C4:1 C4:1 G4:2 | G4:1 G4:1 A4:2 | G4:1 F4:1 D4:1 D4:1 | C4:4 |`,
+      fingers: '114 | 114 | 4543 | 4 | 114 | 445 | 4322 | 1 |',
     },
     left: {
       notes: `C3+G3:1 C3+G3:1 C3+G3:2 | C3+G3:1 C3+G3:1 C3+G3:2 | C3+G3:4 | C3+G3:4 |

@@ -99,7 +99,7 @@ export const STAGE_10_LESSONS = defineLessons(10, [
     },
   },
   {
-    title: {en: 'From Pad to Pad', vi: 'Nhảy từ lá sang lá'},
+    title: {en: 'From Pad to Pad', vi: 'Nhảy qua từng chiếc lá'},
     tempoBpm: 88,
     beatsPerMeasure: 4,
     right: {

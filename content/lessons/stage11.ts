@@ -135,7 +135,7 @@ export const STAGE_11_LESSONS = defineLessons(11, [
     },
   },
   {
-    title: {en: 'Rainbow over the Pond', vi: 'Cầu vồng trên ao'},
+    title: {en: 'Rainbow over the Pond', vi: 'Cầu vồng bên ao sen'},
     tempoBpm: 96,
     beatsPerMeasure: 3,
     pickupBeats: 1,

@@ -33,7 +33,7 @@ export const STAGE_14_LESSONS = defineLessons(14, [
     },
   },
   {
-    title: {en: 'The Tide Comes In', vi: 'Nước triều lên'},
+    title: {en: 'The Tide Comes In', vi: 'Thủy triều lên'},
     tempoBpm: 76,
     beatsPerMeasure: 4,
     right: {

@@ -3,7 +3,7 @@ import {defineLessons} from './defineLessons';
 /** The C major scale with thumb under and finger 3 over, then with chords. */
 export const STAGE_16_LESSONS = defineLessons(16, [
   {
-    title: {en: 'Eight Rice Terraces', vi: 'Tám bậc ruộng'},
+    title: {en: 'Eight Rice Terraces', vi: 'Tám thửa ruộng bậc thang'},
     tempoBpm: 66,
     beatsPerMeasure: 4,
     right: {
@@ -38,7 +38,7 @@ export const STAGE_16_LESSONS = defineLessons(16, [
     right: {
       notes: `C5:1 C5:1 B4:1 A4:1 | G4:2 G4:2 | A4:1 A4:1 G4:1 F4:1 | E4:2 E4:2 |
         F4:1 G4:1 A4:1 G4:1 | F4:1 E4:1 D4:2 | E4:1 F4:1 E4:1 D4:1 | C4:4 |`,
-      fingers: '5543 | 22 | 3321 | 33 | 1232 | 132 | 3132 | 1 |',
+      fingers: '5543 | 22 | 3321 | 33 | 1232 | 132 | 3432 | 1 |',
     },
   },
   {
@@ -89,8 +89,8 @@ export const STAGE_16_LESSONS = defineLessons(16, [
     beatsPerMeasure: 3,
     right: {
       notes: `E4:1.5 F4:0.5 G4:1 | A4:1.5 B4:0.5 C5:1 | B4:1.5 A4:0.5 G4:1 | C5:3 |
-        A4:1.5 G4:0.5 F4:1 | G4:1.5 F4:0.5 E4:1 | F4:1.5 E4:0.5 D4:1 | C4:3 |`,
-      fingers: '312 | 345 | 432 | 5 | 321 | 213 | 132 | 1 |',
+        A4:1.5 G4:0.5 F4:1 | E4:1.5 D4:0.5 C4:1 | D4:1.5 E4:0.5 D4:1 | C4:3 |`,
+      fingers: '312 | 345 | 432 | 5 | 321 | 321 | 232 | 1 |',
     },
     left: {
       notes: `C3+E3+G3:3 | C3+F3+A3:3 | B2+F3+G3:3 | C3+E3+G3:3 |
@@ -123,7 +123,7 @@ export const STAGE_16_LESSONS = defineLessons(16, [
       notes: `C4:1 D4:0.5 E4:0.5 F4:1 G4:1 | A4:2 G4:2 | A4:1 B4:0.5 C5:0.5 B4:1 A4:1 | G4:4 |
         F4:1 G4:0.5 A4:0.5 G4:1 F4:1 | E4:2 C4:2 | D4:1 E4:0.5 F4:0.5 E4:1 C4:1 | D4:4 |
         C4:1 D4:0.5 E4:0.5 F4:1 G4:1 | A4:2 C5:2 | B4:1 A4:0.5 G4:0.5 A4:1 B4:1 | C5:4 |`,
-      fingers: `12312 | 32 | 34543 | 2 | 12321 | 31 | 23131 | 2 |
+      fingers: `12312 | 32 | 34543 | 2 | 12321 | 31 | 23431 | 2 |
         12312 | 35 | 43234 | 5 |`,
     },
     left: {

@@ -40,7 +40,7 @@ export const THEORY_LINES = {
   },
   theoryStepAndSkip: {
     en: 'To step, go to the very next key. To skip, jump over one key!',
-    vi: 'Bước liền là sang phím ngay bên cạnh. Nhảy cách là nhảy qua một phím!',
+    vi: 'Đi liền bậc là sang phím ngay bên cạnh. Nhảy cách bậc là nhảy qua một phím!',
   },
   theoryNoteG: {
     en: 'Sol the Turtle lives on G, on the second line. Play G with your little finger, number five.',
@@ -156,7 +156,7 @@ export const THEORY_LINES = {
   },
   theoryFiveLanterns: {
     en: 'Five lanterns shine on C, D, F, G and A. Your right hand plays festival tunes with these five notes.',
-    vi: 'Năm chiếc đèn lồng sáng trên Đô, Rê, Fa, Sol, La. Tay phải đàn nhạc hội bằng năm nốt này.',
+    vi: 'Năm chiếc đèn lồng sáng trên Đô, Rê, Fa, Sol, La. Tay phải dùng năm nốt này để đàn những điệu nhạc ngày hội.',
   },
   theoryFifthOnD: {
     en: 'Slide your left hand one key to the right. Now your drumsticks play D and A.',
@@ -196,7 +196,7 @@ export const THEORY_LINES = {
   },
   theoryChord: {
     en: 'Three frogs sing C, E and G at the same time. Together they make a chord!',
-    vi: 'Ba chú ếch cùng hát Đô, Mi, Sol một lúc. Thế là thành một hợp âm!',
+    vi: 'Ba chú ếch hát Đô, Mi, Sol cùng một lúc. Thế là thành một hợp âm!',
   },
   theoryChordFingers: {
     en: 'Use left fingers five, three and one. Let them land together, like a frog on a lily pad.',
@@ -240,7 +240,7 @@ export const THEORY_LINES = {
   },
   theoryThreeShells: {
     en: 'Now you know three chords: C, F and G seven. Each one has its own shape.',
-    vi: 'Con đã biết ba hợp âm rồi: Đô, Fa và Sol bảy. Mỗi hợp âm có một hình dáng riêng.',
+    vi: 'Con đã biết ba hợp âm rồi: Đô, Fa và Sol bảy. Mỗi hợp âm có một thế bấm riêng.',
   },
   theoryRoundTrip: {
     en: 'Start at the C chord, and sail to F, then to G seven. Then sail back home to C!',
@@ -268,7 +268,7 @@ export const THEORY_LINES = {
   },
   theoryChordsInG: {
     en: 'Your three chord shapes move up to G. Watch for the black key, F sharp!',
-    vi: 'Ba dáng hợp âm quen thuộc chuyển lên nhà Sol. Con nhớ phím đen Fa thăng nhé!',
+    vi: 'Ba thế bấm hợp âm quen thuộc chuyển lên nhà Sol. Con nhớ phím đen Fa thăng nhé!',
   },
   theoryScaleInG: {
     en: 'Climb from G up to high G. Tuck your thumb under to C, and step on F sharp near the top.',
@@ -276,23 +276,23 @@ export const THEORY_LINES = {
   },
   theoryChordIVInG: {
     en: 'Keep finger five on G. Put finger two on C, and reach your thumb up to E.',
-    vi: 'Ngón số năm ở yên phím Sol. Con nhấn ngón số hai lên phím Đô, và vươn ngón cái tới phím Mi nhé!',
+    vi: 'Ngón số năm ở yên phím Sol. Con đặt ngón số hai lên phím Đô, và vươn ngón cái tới phím Mi nhé!',
   },
   theoryMajorAndMinor: {
-    en: 'Major chords sound bright, like a mountain in the sun. Minor chords sound soft, like a mountain in the mist.',
-    vi: 'Hợp âm trưởng tươi sáng như núi trong nắng. Hợp âm thứ dịu buồn như núi trong sương.',
+    en: 'Major chords sound bright, like a mountain in the sun. Minor chords sound a little sad, like a mountain in the mist.',
+    vi: 'Hợp âm trưởng tươi sáng như núi trong nắng. Hợp âm thứ hơi buồn, như núi trong sương.',
   },
   theoryHandsOnA: {
     en: 'Both hands visit La the Elephant. Put your left little finger on low A, and your right thumb on the next A.',
     vi: 'Hai tay cùng tới thăm Voi La. Ngón út tay trái đặt lên La trầm, ngón cái tay phải đặt lên phím La tiếp theo.',
   },
   theoryGSharp: {
-    en: 'G sharp is the black key that leans toward A. Slide left finger five onto it, and add fingers two and one.',
-    vi: 'Sol thăng là phím đen luôn muốn về với La. Con dịch ngón số năm tay trái lên đó, rồi nhấn thêm ngón số hai và số một nhé!',
+    en: 'G sharp is the black key that leans toward A. Slide left finger five onto it, with finger two on D and your thumb on E.',
+    vi: 'Sol thăng là phím đen luôn muốn về với La. Con dịch ngón số năm tay trái lên đó, ngón số hai nhấn phím Rê, ngón cái nhấn phím Mi nhé!',
   },
   theoryMinorChordIV: {
     en: 'Keep finger five on A. Put finger two on D, and reach your thumb up to F.',
-    vi: 'Ngón số năm ở yên phím La. Con nhấn ngón số hai lên phím Rê, và vươn ngón cái tới phím Fa nhé!',
+    vi: 'Ngón số năm ở yên phím La. Con đặt ngón số hai lên phím Rê, và vươn ngón cái tới phím Fa nhé!',
   },
   theoryMinorScale: {
     en: 'Climb the white keys from A up to high A. Tuck your thumb under to D.',
@@ -304,15 +304,15 @@ export const THEORY_LINES = {
   },
   theoryBrokenChord: {
     en: 'The stack of stars opens into a row. Play the notes one at a time: that is a broken chord.',
-    vi: 'Chồng sao trải ra thành một hàng. Con đàn lần lượt từng nốt: đó là hợp âm rải.',
+    vi: 'Những ngôi sao xếp chồng nay trải ra thành một hàng. Con đàn lần lượt từng nốt: đó là hợp âm rải.',
   },
   theoryBrokenFingers: {
     en: 'Keep your left hand in its chord shape. Play finger five, then three, then one.',
-    vi: 'Con giữ nguyên dáng hợp âm ở tay trái. Rồi đàn ngón số năm, số ba, số một nhé!',
+    vi: 'Con giữ nguyên thế bấm hợp âm ở tay trái. Rồi đàn ngón số năm, số ba, số một nhé!',
   },
   theoryTuneOverStars: {
     en: 'Let your right hand shine like the moon. Your left hand twinkles softly below.',
-    vi: 'Tay phải hát sáng như vầng trăng. Tay trái lấp lánh nhè nhẹ ở bên dưới.',
+    vi: 'Tay phải tỏa sáng như vầng trăng. Tay trái lấp lánh nhè nhẹ ở bên dưới.',
   },
   theoryBrokenInNewKeys: {
     en: 'Broken chords can start on G, or on A. Your fingers still go five, three, one.',

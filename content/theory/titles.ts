@@ -35,7 +35,7 @@ export const THEORY_TITLES: Record<keyof typeof THEORY_LINES, LocalizedText> = {
     en: 'The staff is a ladder',
     vi: 'Khuông nhạc như chiếc thang',
   },
-  theoryStepAndSkip: {en: 'Steps and skips', vi: 'Bước liền và nhảy cách'},
+  theoryStepAndSkip: {en: 'Steps and skips', vi: 'Liền bậc và cách bậc'},
   theoryNoteG: {en: 'G is for your little finger', vi: 'Ngón út đàn nốt Sol'},
   theoryLeftHand: {
     en: 'Both thumbs are number 1',
@@ -199,7 +199,7 @@ export const THEORY_TITLES: Record<keyof typeof THEORY_LINES, LocalizedText> = {
   },
   theoryChordsInG: {
     en: 'The same shapes, moved to G',
-    vi: 'Dáng tay cũ ở nhà Sol',
+    vi: 'Thế bấm quen ở nhà Sol',
   },
   theoryScaleInG: {en: 'The path up to high G', vi: 'Đường lên nốt Sol cao'},
   theoryChordIVInG: {
@@ -208,7 +208,7 @@ export const THEORY_TITLES: Record<keyof typeof THEORY_LINES, LocalizedText> = {
   },
   theoryMajorAndMinor: {
     en: 'Sunny major, misty minor',
-    vi: 'Trưởng nắng ấm, thứ mờ sương',
+    vi: 'Hợp âm trưởng và hợp âm thứ',
   },
   theoryHandsOnA: {en: 'Both hands move to A', vi: 'Hai tay chuyển sang La'},
   theoryGSharp: {en: 'G sharp leans toward A', vi: 'Sol thăng nghiêng về La'},
@@ -218,7 +218,7 @@ export const THEORY_TITLES: Record<keyof typeof THEORY_LINES, LocalizedText> = {
   },
   theoryMinorScale: {
     en: 'The misty path from A to A',
-    vi: 'Đường sương từ La lên La',
+    vi: 'Đường mờ sương từ La lên La',
   },
   theoryDSharp: {en: 'D sharp is next to E', vi: 'Rê thăng ở sát bên Mi'},
   theoryBrokenChord: {

@@ -103,7 +103,7 @@ export function countWhiteKeys({notes}: Piece): number {
   );
 }
 
-export interface Pattern {
+interface Pattern {
   readonly name: 'broken' | 'waltz' | 'Alberti';
   readonly chord: Chord;
   readonly fingers: string;
@@ -120,7 +120,7 @@ const PATTERN_SHAPES = [
 const CHORD_INDEX_PATTERN = /\d(?=[:+])/g;
 
 /** Returns the pattern that one measure of left-hand notes plays, if any. */
-export function findPattern(
+function findPattern(
   notes: readonly Note[],
   piece: Piece,
 ): Pattern | undefined {

@@ -165,9 +165,9 @@ describe('rule 7', () => {
       'C4:3 D4:1 | E4:1 D4:3 | E4:2 D4:2 | C4:4 | / 12 | 32 | 32 | 1 |',
     ],
     [
-      'all measures are the same',
+      'all measures have the same rhythm',
       20,
-      `${'D4:2 C4:2 |'.repeat(4)} / ${'21 |'.repeat(4)}`,
+      `${'E4:2 D4:2 | D4:2 C4:2 |'.repeat(2)} / ${'32 | 21 |'.repeat(2)}`,
     ],
     [
       'no measure recurs',
