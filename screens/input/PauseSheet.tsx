@@ -66,6 +66,7 @@ export function PauseSheet({
   const {t} = useTranslation();
   const {scale} = useLayout();
   const selectInputKind = useAppStore(state => state.selectInputKind);
+  const {activeKind} = useInputSelection();
   const speakPrompt = useSpokenPrompt([PROMPT_LINE_IDS[reason]]);
 
   function resumeOnScreen() {
@@ -102,6 +103,14 @@ export function PauseSheet({
                 label={t('pause.restart')}
                 onPress={onRestart}
               />
+              {reason === 'mic' && activeKind === 'mic' && (
+                <RoundButton
+                  icon="mic"
+                  iconColor={TEAL.strong}
+                  label={t('pause.listenAgain')}
+                  onPress={onResume}
+                />
+              )}
               {reason === 'requested' ? (
                 <PrimaryButton
                   icon="play"

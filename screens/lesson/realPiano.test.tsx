@@ -302,4 +302,11 @@ describe('the microphone', () => {
     expect(narration.spokenLineIds.at(-1)).toBe('microphoneStopped');
     expect(queryControl('Play on the screen')).toBeOnTheScreen();
   });
+
+  it('listens again on request after an interruption', async () => {
+    const {microphone} = await startLesson('mic');
+    await applyEvent(microphone.interrupt);
+    await tap('Try the microphone again');
+    expect(microphone.isListening()).toBe(true);
+  });
 });

@@ -5,6 +5,7 @@ export const pause = {
   resume: 'Keep playing',
   restart: 'Start again',
   leave: 'Leave',
+  listenAgain: 'Try the microphone again',
   useScreen: 'Play on the screen',
   inputChip: 'Input: {{source}}',
   listening: 'Listening',

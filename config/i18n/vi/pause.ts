@@ -7,6 +7,7 @@ export const pause: typeof english = {
   resume: 'Chơi tiếp',
   restart: 'Chơi lại từ đầu',
   leave: 'Thoát',
+  listenAgain: 'Thử lại micrô',
   useScreen: 'Đàn trên màn hình',
   inputChip: 'Cách đàn: {{source}}',
   listening: 'Đang nghe',
