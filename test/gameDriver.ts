@@ -4,11 +4,19 @@ import {getItemAt} from '../domain/getItemAt';
 import {getCharacterMidi} from '../domain/music/pitch';
 import {DOUBLE_TAP_WINDOW_MS} from '../screens/navigation/DoubleTapGuard';
 import {COUNTDOWN_DURATION_MS} from '../screens/games/round/roundOverlays';
-import {advanceTime, queryControl, tap} from './appDriver';
+import {
+  advanceTime,
+  applyEvent,
+  launchAsChild,
+  queryControl,
+  tap,
+} from './appDriver';
+import type {TestDeviceOptions} from './testDevice';
 
 const NOTE_LETTERS = 'CDEFGAB';
 const POLL_INTERVAL_MS = 2000;
 const MAX_POLL_COUNT = 50;
+const NEXT_CALL_DELAY_MS = 1200;
 
 /** From the games' list, through the explanation if it shows, to the moment that the round starts. */
 export async function startGame(name: string) {
@@ -43,4 +51,26 @@ export function getCalledKey(): number {
   return getCharacterMidi(
     getItemAt(CHARACTER_KEYS, NOTE_LETTERS.indexOf(label.slice(-1))),
   );
+}
+
+export async function openGames(options?: TestDeviceOptions) {
+  const device = await launchAsChild(options);
+  await tap('Games');
+  return device;
+}
+
+/** Answers `keyCount` calls of Find the Key correctly. */
+export async function findKeys(
+  keyCount: number,
+  playNote: (midi: number) => void,
+) {
+  for (let index = 0; index < keyCount; index += 1) {
+    const midi = getCalledKey();
+    await applyEvent(() => playNote(midi));
+    await advanceTime(NEXT_CALL_DELAY_MS);
+  }
+}
+
+export function expectScore(score: number) {
+  expect(screen.getByLabelText(`Score: ${score}`)).toBeTruthy();
 }
