@@ -75,7 +75,7 @@ export function createPreviewServices(options: PreviewOptions) {
   } satisfies Services;
 }
 
-export type PreviewServices = ReturnType<typeof createPreviewServices>;
+type PreviewServices = ReturnType<typeof createPreviewServices>;
 
 declare global {
   interface Window {

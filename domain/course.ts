@@ -6,8 +6,13 @@ export const LESSONS_PER_STAGE = 10;
 export const STAGES_PER_LAND = 3;
 export const LESSONS_PER_LAND = LESSONS_PER_STAGE * STAGES_PER_LAND;
 
+/** `order` counts from 1: stage 2, order 3 gives 13. */
+export function getLessonId(stageId: number, order: number): number {
+  return (stageId - 1) * LESSONS_PER_STAGE + order;
+}
+
 /** A translation key. The i18n instance registers `title` under it. */
-export type TitleKey = `titles.${string}`;
+type TitleKey = `titles.${string}`;
 
 export interface Titled {
   readonly titleKey: TitleKey;

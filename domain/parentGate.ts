@@ -4,8 +4,8 @@ export const GATE_BLOCK_MS = 30_000;
 const WRONG_ANSWER_LIMIT = 3;
 const CHOICE_COUNT = 4;
 
-export const GATE_FACTORS = [6, 7, 8, 9] as const;
-export type GateFactor = (typeof GATE_FACTORS)[number];
+const GATE_FACTORS = [6, 7, 8, 9] as const;
+type GateFactor = (typeof GATE_FACTORS)[number];
 
 export interface GateQuestion {
   readonly factors: readonly [GateFactor, GateFactor];

@@ -1,7 +1,7 @@
 /** Writes the Bravura outlines that the staff uses. Run with `npx tsx scripts/extractGlyphs.ts`. */
-import {readFileSync, writeFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {create, type Glyph} from 'fontkit';
-import {format, resolveConfig} from 'prettier';
+import {writeFormattedFile} from './writeFormattedFile';
 
 const FONT_PATH = 'node_modules/@vexflow-fonts/bravura/bravura.otf';
 const OUTPUT_PATH = 'domain/engraving/glyphs.generated.ts';
@@ -87,11 +87,7 @@ async function extractGlyphs(): Promise<void> {
 /** Outlines and bounds in staff spaces from each glyph's SMuFL origin, with y pointing down. */
 export const GLYPHS = ${JSON.stringify(Object.fromEntries(entries))};
 `;
-  const options = await resolveConfig(OUTPUT_PATH);
-  writeFileSync(
-    OUTPUT_PATH,
-    await format(source, {...options, filepath: OUTPUT_PATH}),
-  );
+  await writeFormattedFile(OUTPUT_PATH, source);
 }
 
 extractGlyphs();

@@ -12,7 +12,7 @@ export const STORED_DATA: Readonly<Record<string, string>> = storedDataV1;
 export const BAO_AN_ID = '6f1c2a9e-3b7d-4e58-9a10-2c4d6e8f0a1b';
 export const LEO_ID = 'd2b84c07-51ae-4f93-8c6b-7e0f1a2b3c4d';
 /** The last day of `STORED_DATA`, a Monday. */
-export const STORED_DATA_DATE = new Date(2027, 0, 11, 16);
+const STORED_DATA_DATE = new Date(2027, 0, 11, 16);
 
 export const NEW_CHILD: ProfileDetails = {
   name: 'Mai',

@@ -30,7 +30,6 @@ export const ICON_SHAPES = {
   plus: [strokePath('M-9 0H9M0 -9V9', 4.4)],
   minus: [strokePath('M-9 0H9', 4.4)],
   check: [strokePath('M-7 0.5L-2 5.5L7.5 -5', 4)],
-  close: [strokePath('M-7 -7L7 7M7 -7L-7 7', 4.2)],
   edit: [
     fillPath('M-9.5 9.5L-8.2 3.4L4 -8.8Q5.5 -10.3 7 -8.8L8.8 -7Q10.3 -5.5 8.8 -4L-3.4 8.2Z', 2),
     cutOutLayer(strokePath('M1.5 -7.2L7.2 -1.5', 1.6)),
@@ -77,10 +76,6 @@ export const ICON_SHAPES = {
   ],
   goal: [fillPath('M-7 10V-10M-7 -8.6H8.5L5 -4L8.5 0.6H-7Z', 2.8)],
   crown: [fillPath('M-10.5 -5.5L-5 -1L0 -9L5 -1L10.5 -5.5L8 4.5H-8ZM-8 9H8', 2.8)],
-  trophy: [
-    fillPath('M-5.5 -10H5.5V-3A5.5 5.5 0 0 1 -5.5 -3ZM0 3V9M-4.5 8.5h9v1.5h-9Z', 2.8),
-    strokePath('M-6 -7.5H-11Q-11 0 -5 0M6 -7.5H11Q11 0 5 0', 2.2),
-  ],
   target: [
     strokePath(traceCircle(0, 0, 10.4) + traceCircle(0, 0, 5.6), 2.6),
     fillPath(traceCircle(0, 0, 2.2)),
@@ -88,10 +83,6 @@ export const ICON_SHAPES = {
 
   // Time
   clock: [strokePath(`${traceCircle(0, 0, 9)}M0 -4.5V0.5L3.5 2.5`, 2.7)],
-  calendar: [
-    fillPath('M-8.5 -6H8.5V9H-8.5ZM-4.5 -10V-6M4.5 -10V-6', 3.4),
-    cutOutLayer(strokePath('M-5 0h0.1M0 0h0.1M5 0h0.1M-5 5.2h0.1M0 5.2h0.1', 3.2)),
-  ],
   bell: [fillPath('M0 -11V-9C-9 -9 -4.5 1 -9.5 5.5H9.5C4.5 1 9 -9 0 -9ZM-1.8 9.5Q0 12 1.8 9.5Z', 2.4)],
 
   // Input and sound

@@ -9,7 +9,7 @@ import type {Finger, Hand} from '../../domain/music/piece';
 import {AppText} from '../AppText';
 import {FingerBadge} from './FingerBadge';
 
-export interface LitFinger {
+interface LitFinger {
   readonly finger: Finger;
   /** The note that the finger plays, which gives its colour. */
   readonly characterKey: CharacterKey;

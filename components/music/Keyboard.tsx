@@ -14,8 +14,6 @@ import {TargetKeyContent, TargetKeyFill, type KeyTarget} from './TargetKey';
 import {useNoteNames} from './useNoteNames';
 import {usePulseStyle} from './usePulseStyle';
 
-export type {KeyTarget};
-
 /** Without either handler the keyboard is a picture. */
 interface KeyboardProps extends Partial<KeyHandlers> {
   readonly range: KeyboardRange;

@@ -1,6 +1,6 @@
 import type {LocalizedText} from '../../domain/language';
 
-export interface LegalClause {
+interface LegalClause {
   readonly heading: LocalizedText;
   /** A plain string is the same in every language: a copyright line or a licence. */
   readonly paragraphs: readonly (LocalizedText | string)[];

@@ -1,4 +1,4 @@
-import {LESSONS_PER_STAGE, type Lesson} from '../../domain/course';
+import {getLessonId, type Lesson} from '../../domain/course';
 import type {LocalizedText} from '../../domain/language';
 import {parsePiece, type PieceNotation} from '../../domain/music/notation';
 
@@ -13,7 +13,7 @@ export function defineLessons(
 ): Lesson[] {
   return notations.map((notation, index) => {
     const order = index + 1;
-    const id = (stageId - 1) * LESSONS_PER_STAGE + order;
+    const id = getLessonId(stageId, order);
     return {
       id,
       stageId,

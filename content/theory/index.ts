@@ -1,4 +1,8 @@
-import {LESSONS_PER_STAGE, type TheoryPage} from '../../domain/course';
+import {
+  getLessonId,
+  LESSONS_PER_STAGE,
+  type TheoryPage,
+} from '../../domain/course';
 import {SYLLABUS_BY_STAGE_ID, type TheoryPageId} from './syllabus';
 import {THEORY_TITLES} from './titles';
 
@@ -46,7 +50,7 @@ export function getLessonIntroPages(
   lessonId: number,
 ): readonly NarratedTheoryPage[] {
   const stageId = Math.ceil(lessonId / LESSONS_PER_STAGE);
-  const order = lessonId - (stageId - 1) * LESSONS_PER_STAGE;
+  const order = lessonId - getLessonId(stageId, 1) + 1;
   if (order === 1) {
     return getTheoryPages(stageId);
   }

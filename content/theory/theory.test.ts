@@ -1,5 +1,5 @@
-import {LESSONS_PER_STAGE} from '../../domain/course';
-import {FIRST_LESSON_IDS, getLessonId} from '../../test/curriculum/syllabus';
+import {getLessonId, LESSONS_PER_STAGE} from '../../domain/course';
+import {FIRST_LESSON_IDS} from '../../test/curriculum/syllabus';
 import {THEORY_LINES} from '../narration/theory';
 import {STAGES} from '../stages';
 import {getLessonIntroPages, getTheoryPages, THEORY_PAGES} from '.';

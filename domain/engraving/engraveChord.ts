@@ -23,7 +23,7 @@ import {
   type StemDirection,
 } from './stems';
 
-export interface Notehead extends GlyphShape {
+interface Notehead extends GlyphShape {
   readonly note: Note;
 }
 
@@ -57,7 +57,7 @@ function getNoteheadName(durationBeats: number): GlyphName {
 }
 
 /** Of two noteheads a second apart, the one nearer to the tip moves across the stem. */
-function placeNoteheads(
+function positionNoteheads(
   notes: readonly Note[],
   name: GlyphName,
   direction: StemDirection,
@@ -106,7 +106,7 @@ function listLedgerLines(
   return lines;
 }
 
-/** Places accidentals from the top down, each as far right as the `obstacles` and the earlier ones allow. */
+/** Positions accidentals from the top down, each as far right as the `obstacles` and the earlier ones allow. */
 function listAccidentals(
   noteheads: readonly Notehead[],
   obstacles: readonly Shape[],
@@ -174,7 +174,7 @@ export function engraveChord(
     ? getBeamedStem(noteYs, listNoteYs(beamPartner))
     : getStem(noteYs, hasFlag);
   const stemLine = createStemLine(stem, noteYs);
-  const noteheads = placeNoteheads(notes, name, stem.direction);
+  const noteheads = positionNoteheads(notes, name, stem.direction);
 
   const shapes: Shape[] = listLedgerLines(noteheads, noteYs);
   if (name !== 'noteheadWhole') {

@@ -24,7 +24,7 @@ export interface Column {
   readonly chords: readonly StaffChord[];
 }
 
-export interface Beam extends BeamShape {
+interface Beam extends BeamShape {
   readonly staff: StaffLayout;
   /** The start beat of the second note. */
   readonly lastBeat: number;
@@ -150,23 +150,23 @@ function listBeams(columns: readonly Column[], staff: StaffLayout): Beam[] {
   return beams;
 }
 
-function placeRests(
+function positionRests(
   {rests, hasMeasureRest}: Voice,
   staff: StaffLayout,
   columns: readonly Column[],
   centerX: number,
 ): GlyphShape[] {
-  const placeGlyph = (glyph: GlyphShape, x: number) => ({
+  const positionGlyph = (glyph: GlyphShape, x: number) => ({
     ...glyph,
     x: glyph.x + x,
     y: glyph.y + staff.top,
   });
   if (hasMeasureRest) {
-    return [placeGlyph(MEASURE_REST, centerX)];
+    return [positionGlyph(MEASURE_REST, centerX)];
   }
   return rests.map(({glyph, startBeat}) => {
     const columnIndex = columns.findIndex(({beat}) => beat === startBeat);
-    return placeGlyph(glyph, getItemAt(columns, columnIndex).x);
+    return positionGlyph(glyph, getItemAt(columns, columnIndex).x);
   });
 }
 
@@ -188,7 +188,12 @@ export function layOutMeasure(
     ? barLineX + FINAL_BAR_GAP + FINAL_BAR_THICKNESS
     : barLineX;
   const shapes: Shape[] = staves.flatMap((staff, index) =>
-    placeRests(getItemAt(voices, index), staff, columns, (left + barLineX) / 2),
+    positionRests(
+      getItemAt(voices, index),
+      staff,
+      columns,
+      (left + barLineX) / 2,
+    ),
   );
   shapes.push(createBarLine(staves, barLineX));
   if (isLast) {

@@ -31,12 +31,12 @@ function createPiece({right, left, ...fields}) {
   );
 }
 
-const layOut = (notation, options = {}) =>
+const layOutNotation = (notation, options = {}) =>
   layOutScore(createPiece(notation), {...OPTIONS, ...options});
 const listColumns = layout =>
   layout.measures.flatMap(measure => measure.columns);
 const listChords = notation =>
-  listColumns(layOut(notation)).flatMap(column =>
+  listColumns(layOutNotation(notation)).flatMap(column =>
     column.chords.map(({chord}) => chord),
   );
 const listGlyphs = (shapes, prefix = '') =>
@@ -57,13 +57,16 @@ describe('clefs and signatures', () => {
     [{left: 'C3:4 |'}, ['fClef'], false],
     [{right: 'C4:4 |', left: 'C3:4 |'}, ['gClef', 'fClef'], true],
   ])('chooses the staves for %j', (notation, expectedClefs, hasBrace) => {
-    const layout = layOut(notation, {showsTimeSignature: false});
+    const layout = layOutNotation(notation, {showsTimeSignature: false});
     expect(listNames(layout.headerShapes)).toEqual(expectedClefs);
     expect(layout.braceWidth > 0).toBe(hasBrace);
   });
 
   it('writes the meter over a 4', () => {
-    const {headerShapes} = layOut({beatsPerMeasure: 3, right: 'C4:3 |'});
+    const {headerShapes} = layOutNotation({
+      beatsPerMeasure: 3,
+      right: 'C4:3 |',
+    });
     expect(listNames(headerShapes, 'timeSig')).toEqual([
       'timeSig3',
       'timeSig4',
@@ -76,7 +79,7 @@ describe('clefs and signatures', () => {
   ])(
     'puts key signature %i on its line in both clefs',
     (keySignature, name, expectedYs) => {
-      const {headerShapes, staves} = layOut({
+      const {headerShapes, staves} = layOutNotation({
         keySignature,
         right: 'G4:4 |',
         left: 'G3:4 |',
@@ -129,7 +132,7 @@ describe('notes', () => {
   });
 
   it('beams eighth notes in pairs that fill a beat', () => {
-    const [measure] = layOut({
+    const [measure] = layOutNotation({
       right: 'C4:0.5 D4:0.5 E4:0.5 F4:0.5 G4:2 |',
     }).measures;
     expect(measure.beams.map(beam => beam.lastBeat)).toEqual([0.5, 1.5]);
@@ -219,13 +222,13 @@ describe('rests and measures', () => {
       ['restHalf'],
     ],
   ])('fills the first measure of %j with rests', (notation, expectedNames) => {
-    expect(listNames(layOut(notation).measures[0].shapes)).toEqual(
+    expect(listNames(layOutNotation(notation).measures[0].shapes)).toEqual(
       expectedNames,
     );
   });
 
   it('closes a pickup with a bar line and the piece with a double one', () => {
-    const {measures} = layOut({pickupBeats: 1, right: 'C4:1 | C4:4 |'});
+    const {measures} = layOutNotation({pickupBeats: 1, right: 'C4:1 | C4:4 |'});
     expect(
       measures.map(({endBeat, shapes}) => [endBeat, shapes.length]),
     ).toEqual([
@@ -240,7 +243,10 @@ describe('spacing', () => {
     'gives longer notes more space with names of %i characters',
     nameLength => {
       const xs = listColumns(
-        layOut({right: 'C4:0.5 C4:0.5 C4:1 C4:2 | C4:4 |'}, {nameLength}),
+        layOutNotation(
+          {right: 'C4:0.5 C4:0.5 C4:1 C4:2 | C4:4 |'},
+          {nameLength},
+        ),
       ).map(column => column.x);
       expect(xs[1] - xs[0]).toBeLessThan(xs[3] - xs[2]);
       expect(xs[3] - xs[2]).toBeLessThan(xs[4] - xs[3]);
@@ -248,7 +254,9 @@ describe('spacing', () => {
   );
 
   it('puts the notes that both hands start together in one column', () => {
-    const columns = listColumns(layOut({right: 'E4:2 D4:2 |', left: 'C3:4 |'}));
+    const columns = listColumns(
+      layOutNotation({right: 'E4:2 D4:2 |', left: 'C3:4 |'}),
+    );
     expect(columns.map(column => column.chords.length)).toEqual([2, 1]);
   });
 });

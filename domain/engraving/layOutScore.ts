@@ -120,11 +120,12 @@ export function layOutScore(piece: Piece, options: ScoreOptions): ScoreLayout {
   );
   const headerWidth =
     uniteBoxes(headerShapes.map(getShapeBox)).right + HEADER_PADDING;
-  const labelPitches = staves.map(({labelRow}) =>
+  const labelledBeatWidths = staves.map(({labelRow}) =>
     labelRow ? getLabelWidth(labelRow, false) + BEAT_LABEL_GAP : 0,
   );
   const beatWidth =
-    Math.max(MINIMUM_BEAT_WIDTH, ...labelPitches) * (options.stretch ?? 1);
+    Math.max(MINIMUM_BEAT_WIDTH, ...labelledBeatWidths) *
+    (options.stretch ?? 1);
 
   let width = headerWidth;
   const measures = contents.map((content, index) => {

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import fc from 'fast-check';
 import {NO_ENTITLEMENT, type ProductType} from './entitlement';
 import {
@@ -9,7 +10,6 @@ import {
   observeClock,
 } from './entitlementCache';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CHECKED_AT = Date.UTC(2027, 0, 11);
 
 function createCache(
@@ -26,7 +26,8 @@ function createCache(
 /** Observes the clock at each of `dayOffsets` from `CHECKED_AT`, in order. */
 function observeDays(productType: ProductType, dayOffsets: number[]) {
   return dayOffsets.reduce(
-    (cache, dayOffset) => observeClock(cache, CHECKED_AT + dayOffset * DAY_MS),
+    (cache, dayOffset) =>
+      observeClock(cache, CHECKED_AT + dayOffset * millisecondsInDay),
     createCache(productType),
   );
 }
@@ -43,10 +44,10 @@ describe('without an answer from the store', () => {
   });
 
   it('honours a subscription past its expiry date, since it may have renewed', () => {
-    const cache = createCache('monthly', CHECKED_AT + DAY_MS);
-    expect(isPlanActive(observeClock(cache, CHECKED_AT + 3 * DAY_MS))).toBe(
-      true,
-    );
+    const cache = createCache('monthly', CHECKED_AT + millisecondsInDay);
+    expect(
+      isPlanActive(observeClock(cache, CHECKED_AT + 3 * millisecondsInDay)),
+    ).toBe(true);
   });
 
   it('does not revive a plan when the clock is set back', () => {
@@ -58,7 +59,11 @@ describe('without an answer from the store', () => {
   });
 
   it('counts running time that a clock change hides', () => {
-    const cache = observeClock(createCache('yearly'), CHECKED_AT, 8 * DAY_MS);
+    const cache = observeClock(
+      createCache('yearly'),
+      CHECKED_AT,
+      8 * millisecondsInDay,
+    );
     expect(isPlanActive(cache)).toBe(false);
   });
 

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import {
   isSubscription,
   NO_ENTITLEMENT,
@@ -5,9 +6,8 @@ import {
   type SubscriptionType,
 } from './entitlement';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 export const OFFLINE_GRACE_DAY_COUNT = 7;
-export const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAY_COUNT * DAY_MS;
+const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAY_COUNT * millisecondsInDay;
 
 /** All times are epoch milliseconds. */
 export interface EntitlementCache extends Entitlement {
@@ -88,6 +88,6 @@ export function getPlanStatus(cache: EntitlementCache): PlanStatus {
 export function countRemainingOfflineDays(cache: EntitlementCache): number {
   return Math.max(
     0,
-    Math.ceil((OFFLINE_GRACE_MS - cache.uncheckedMs) / DAY_MS),
+    Math.ceil((OFFLINE_GRACE_MS - cache.uncheckedMs) / millisecondsInDay),
   );
 }

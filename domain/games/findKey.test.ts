@@ -33,7 +33,7 @@ function createPlayer(chooseKey, delayMs) {
   };
 }
 
-function createHonestPlayer(accuracy, delayMs) {
+function createAttentivePlayer(accuracy, delayMs) {
   return createPlayer(
     (state, random) =>
       random() < accuracy ? getCharacterMidi(state.caller) : WRONG_KEY,
@@ -85,7 +85,7 @@ describe('the callers of a perfect round', () => {
   const callers = playTimedRound(
     startFindKey,
     advanceFindKey,
-    createHonestPlayer(1, 300),
+    createAttentivePlayer(1, 300),
     createSeededRandom(1),
   ).foundCharacters;
 
@@ -113,7 +113,7 @@ it('fades the labels as the score rises', () => {
 
 it.each([
   [
-    'hammering random keys',
+    'pressing random keys rapidly',
     (_, random) => pressKey(pickItem(random, WHITE_KEYS), 120),
   ],
   ['pressing one key without a pause', () => pressKey(60, 500)],
@@ -122,8 +122,8 @@ it.each([
     createPlayer((_, random) => pickItem(random, WHITE_KEYS), 300),
   ],
 ])('never lets %s beat a typical round of a slow child', (_, player) => {
-  const honestScores = simulateScores(createHonestPlayer(0.85, 3000));
+  const attentiveScores = simulateScores(createAttentivePlayer(0.85, 3000));
   expect(Math.max(...simulateScores(player))).toBeLessThanOrEqual(
-    calculateMedian(honestScores),
+    calculateMedian(attentiveScores),
   );
 });

@@ -16,7 +16,7 @@ function getChoice({notes}, isCorrect) {
   );
 }
 
-function choose(direction, delayMs) {
+function chooseDirection(direction, delayMs) {
   return {
     delayMs,
     apply: (state, nowMs) => applyHighLowChoice(state, direction, nowMs),
@@ -26,7 +26,7 @@ function choose(direction, delayMs) {
 function createListener(accuracy, delayMs) {
   return (state, random) =>
     state.phase === 'choosing'
-      ? choose(getChoice(state, random() < accuracy), delayMs)
+      ? chooseDirection(getChoice(state, random() < accuracy), delayMs)
       : null;
 }
 
@@ -91,7 +91,7 @@ it('counts a double tap once', () => {
 
 it.each([120, 400, 700])('gives nothing for a tap every %i ms', intervalMs => {
   const scores = simulateScores((_, random) =>
-    choose(pickItem(random, DIRECTIONS), intervalMs),
+    chooseDirection(pickItem(random, DIRECTIONS), intervalMs),
   );
   expect(Math.max(...scores)).toBe(0);
 });

@@ -37,7 +37,7 @@ function simulateScores(listTaps) {
   );
 }
 
-function createHonestPlayer(maxErrorMs, delayMs = 0) {
+function createAttentivePlayer(maxErrorMs, delayMs = 0) {
   return (rhythm, random) =>
     rhythm.map(
       beat => beat * BEAT_MS + delayMs + (2 * random() - 1) * maxErrorMs,
@@ -87,24 +87,29 @@ it('ignores taps on the count-in', () => {
   expect(turn.tapTimesMs).toEqual([]);
 });
 
-it('raises the level only after a passed turn', () => {
-  const listLevels = player =>
-    playTurns(player, createSeededRandom(1)).map(turn => turn.level);
-  expect(listLevels(createHonestPlayer(0))).toEqual([0, 1, 2, 3, 4, 4]);
+function listLevels(player) {
+  return playTurns(player, createSeededRandom(1)).map(turn => turn.level);
+}
+
+it('raises the level after a passed turn', () => {
+  expect(listLevels(createAttentivePlayer(0))).toEqual([0, 1, 2, 3, 4, 4]);
+});
+
+it('keeps the level after a failed turn', () => {
   expect(listLevels(() => [0])).toEqual([0, 0, 0, 0, 0, 0]);
 });
 
 it.each([50, 150, 217, 300])(
   'costs nothing for a constant delay of %i ms',
   delayMs => {
-    expect(simulateScores(createHonestPlayer(140, delayMs))).toEqual(
-      simulateScores(createHonestPlayer(140)),
+    expect(simulateScores(createAttentivePlayer(140, delayMs))).toEqual(
+      simulateScores(createAttentivePlayer(140)),
     );
   },
 );
 
 it.each([
-  ['hammering', createSteadyTapper(120)],
+  ['tapping rapidly', createSteadyTapper(120)],
   ['tapping every half beat', createSteadyTapper(BEAT_MS / 2)],
   ['tapping every beat', createSteadyTapper(BEAT_MS)],
   ['tapping slowly without a pause', createSteadyTapper(800)],
@@ -113,10 +118,10 @@ it.each([
     (rhythm, random) => rhythm.map(() => random() * 4 * BEAT_MS),
   ],
 ])(
-  'scores %s, at its luckiest, below a typical round of an unsteady child',
+  'scores %s, at its maximum, below a typical round of an unsteady child',
   (_, player) => {
     expect(Math.max(...simulateScores(player))).toBeLessThan(
-      calculateMedian(simulateScores(createHonestPlayer(200))),
+      calculateMedian(simulateScores(createAttentivePlayer(200))),
     );
   },
 );

@@ -4,7 +4,7 @@ import type {AttemptCounts, StarCount} from './scoring';
 
 export type TimingVerdict = 'steady' | 'rushing' | 'dragging' | 'uneven';
 
-export interface StandardOutcome extends AttemptCounts {
+interface StandardOutcome extends AttemptCounts {
   readonly kind: 'standard';
   readonly starCount: StarCount;
   /** The measures to practise, if misses clustered or the attempt failed. */
@@ -18,14 +18,14 @@ export interface TimedOutcome {
   readonly stepCount: number;
 }
 
-export interface ReadingOutcome {
+interface ReadingOutcome {
   readonly kind: 'reading';
   readonly hintCount: number;
   readonly stepCount: number;
   readonly earnsBadge: boolean;
 }
 
-export interface OneHandOutcome extends AttemptCounts {
+interface OneHandOutcome extends AttemptCounts {
   readonly kind: 'oneHand';
   readonly hand: Hand;
 }

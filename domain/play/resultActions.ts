@@ -1,7 +1,7 @@
 import {isPassed, type PieceProgress} from '../progress/pieceProgress';
 import {isSuccess, type PlayOutcome} from './playOutcome';
 
-export const CHALLENGE_MODES = ['inTime', 'reading'] as const;
+const CHALLENGE_MODES = ['inTime', 'reading'] as const;
 export type ChallengeMode = (typeof CHALLENGE_MODES)[number];
 
 /** Reading waits until the staff has been taught. */

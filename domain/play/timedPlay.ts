@@ -86,7 +86,7 @@ export function applyTimedNoteOn(
 }
 
 /** Returns when the current step is given up: halfway to the next, later for a child who is behind. */
-export function getStepDeadlineMs({session, timing}: TimedPlay): number {
+function getStepDeadlineMs({session, timing}: TimedPlay): number {
   const startBeat = session.steps[session.stepIndex]?.startBeat ?? Infinity;
   const nextStartBeat =
     session.steps[session.stepIndex + 1]?.startBeat ?? Infinity;

@@ -3,7 +3,7 @@ import type {CountByNumber} from '../play/playSession';
 import {calculateSum} from '../statistics';
 import type {DailyDuration} from './practiceTimer';
 
-export interface PracticeSession {
+interface PracticeSession {
   /** One id for each time that the child picks their profile. */
   readonly id: string;
   readonly date: LocalDate;

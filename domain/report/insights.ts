@@ -1,4 +1,9 @@
-import {LESSONS_PER_LAND, LESSONS_PER_STAGE, STAGES_PER_LAND} from '../course';
+import {
+  getLessonId,
+  LESSONS_PER_LAND,
+  LESSONS_PER_STAGE,
+  STAGES_PER_LAND,
+} from '../course';
 import {MIDDLE_C, SEMITONES_PER_OCTAVE} from '../music/pitch';
 import type {CountByNumber} from '../play/playSession';
 import type {AccessContext} from '../progress/access';
@@ -39,10 +44,9 @@ export interface StageProgress {
 }
 
 function countPassedInStage(lessons: ProgressById, stageId: number): number {
-  const firstLessonId = (stageId - 1) * LESSONS_PER_STAGE + 1;
   return Array.from(
     {length: LESSONS_PER_STAGE},
-    (_, index) => lessons[firstLessonId + index],
+    (_, index) => lessons[getLessonId(stageId, index + 1)],
   ).filter(isPassed).length;
 }
 

@@ -13,11 +13,7 @@ import {getLand, STAGES} from '../../content';
 import type {NarrationLineId} from '../../content/narration';
 import {getPieceAccess} from '../../content/pieces';
 import type {CharacterKey} from '../../domain/characters';
-import {
-  LESSONS_PER_STAGE,
-  STAGES_PER_LAND,
-  type Land,
-} from '../../domain/course';
+import {getLessonId, STAGES_PER_LAND, type Land} from '../../domain/course';
 import {findNextLessonId, listLessonIds} from '../../domain/progress/access';
 import type {ProgressById} from '../../domain/progress/pieceProgress';
 import {useAppStoreApi} from '../../store/AppStoreContext';
@@ -120,7 +116,7 @@ function StageList({land}: {land: Land}) {
   );
 
   function openTheory(stageId: number) {
-    if (requestLesson((stageId - 1) * LESSONS_PER_STAGE + 1)) {
+    if (requestLesson(getLessonId(stageId, 1))) {
       navigation.navigate('Theory', {stageId});
     }
   }

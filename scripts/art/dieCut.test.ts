@@ -4,7 +4,7 @@ const SIZE = 61;
 const CENTER = 30;
 
 /** Returns the cut's coverage by distance from the centre, for a ring of the given radii. */
-function cutRing(innerRadius, outerRadius) {
+function getRingCoverage(innerRadius, outerRadius) {
   const mask = Uint8Array.from({length: SIZE * SIZE}, (_, index) => {
     const x = (index % SIZE) - CENTER;
     const y = Math.floor(index / SIZE) - CENTER;
@@ -15,10 +15,10 @@ function cutRing(innerRadius, outerRadius) {
 }
 
 it('grows the shape by the border width', () => {
-  const coverage = cutRing(0, 10);
+  const coverage = getRingCoverage(0, 10);
   expect([coverage[14], coverage[17]]).toEqual([255, 0]);
 });
 
 it('fills a hole that is wider than the border', () => {
-  expect(cutRing(16, 18)[0]).toBe(255);
+  expect(getRingCoverage(16, 18)[0]).toBe(255);
 });

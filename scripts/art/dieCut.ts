@@ -18,14 +18,14 @@ function listNeighbors(index: number, size: number): number[] {
   ].filter(neighbor => neighbor >= 0 && neighbor < size * size);
 }
 
-function stampDisc(mask: Mask, size: number, center: number, radius: number) {
+function fillDisc(mask: Mask, size: number, center: number, radius: number) {
   const centerX = center % size;
   const centerY = Math.floor(center / size);
-  const reach = Math.ceil(radius);
-  const lastX = Math.min(size - 1, centerX + reach);
-  const lastY = Math.min(size - 1, centerY + reach);
-  for (let y = Math.max(0, centerY - reach); y <= lastY; y++) {
-    for (let x = Math.max(0, centerX - reach); x <= lastX; x++) {
+  const wholeRadius = Math.ceil(radius);
+  const lastX = Math.min(size - 1, centerX + wholeRadius);
+  const lastY = Math.min(size - 1, centerY + wholeRadius);
+  for (let y = Math.max(0, centerY - wholeRadius); y <= lastY; y++) {
+    for (let x = Math.max(0, centerX - wholeRadius); x <= lastX; x++) {
       const distance = Math.sqrt((x - centerX) ** 2 + (y - centerY) ** 2);
       const coverage = Math.min(1, radius + 1 - distance) * OPAQUE;
       const index = y * size + x;
@@ -41,7 +41,7 @@ function dilateMask(mask: Mask, size: number, radius: number): Mask {
       isCovered(mask, index) &&
       listNeighbors(index, size).some(other => !isCovered(mask, other));
     if (isBoundary) {
-      stampDisc(result, size, index, radius);
+      fillDisc(result, size, index, radius);
     }
   }
   return result;

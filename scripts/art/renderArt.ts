@@ -1,7 +1,7 @@
 // Usage: npm run render-art [name filter]. See docs/art.md.
 import fs from 'node:fs';
 import path from 'node:path';
-import {format, resolveConfig} from 'prettier';
+import {writeFormattedFile} from '../writeFormattedFile';
 import {IMAGE_DIRECTORY, getImagePath} from './paths';
 import {
   hashSource,
@@ -57,15 +57,6 @@ function createIndexSource(manifest: Manifest): string {
     export type PictureName = keyof typeof ENTRIES;
 
     export const PICTURES: Record<PictureName, {source: ImageRequireSource; aspectRatio: number}> = ENTRIES;`;
-}
-
-async function writeFormattedFile(filepath: string, source: string) {
-  const options = await resolveConfig(filepath);
-  const text = await format(source, {...options, filepath});
-  // An unchanged file is not rewritten, so that Metro does not reload the app.
-  if (!fs.existsSync(filepath) || fs.readFileSync(filepath, 'utf8') !== text) {
-    fs.writeFileSync(filepath, text);
-  }
 }
 
 async function renderArt(nameFilter = '') {

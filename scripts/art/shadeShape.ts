@@ -29,15 +29,15 @@ export function shadeShape(element: Element, id: string): void {
   if (!shape) {
     throw new Error(`group with data-edge="${edgeColor}" has no shape`);
   }
-  const paint = (attributes: Record<string, string>) =>
+  const serializeShape = (attributes: Record<string, string>) =>
     serializeWithAttributes(shape, attributes);
   const group = parseElement(`<g>
-    <clipPath id="${id}-clip">${paint({})}</clipPath>
-    <mask id="${id}-mask">${paint({fill: '#fff'})}<g transform="translate(${LIGHT_OFFSET})">${paint({fill: '#000'})}</g></mask>
-    ${paint({})}
+    <clipPath id="${id}-clip">${serializeShape({})}</clipPath>
+    <mask id="${id}-mask">${serializeShape({fill: '#fff'})}<g transform="translate(${LIGHT_OFFSET})">${serializeShape({fill: '#000'})}</g></mask>
+    ${serializeShape({})}
     <g clip-path="url(#${id}-clip)">${serializeElements(details)}</g>
-    <g mask="url(#${id}-mask)" opacity="${SHADE_OPACITY}">${paint({fill: edgeColor})}</g>
-    <g stroke="${edgeColor}" stroke-width="${CONTOUR_WIDTH}" stroke-linejoin="round">${paint({fill: 'none'})}</g>
+    <g mask="url(#${id}-mask)" opacity="${SHADE_OPACITY}">${serializeShape({fill: edgeColor})}</g>
+    <g stroke="${edgeColor}" stroke-width="${CONTOUR_WIDTH}" stroke-linejoin="round">${serializeShape({fill: 'none'})}</g>
   </g>`);
   if (isGroup) {
     group.setAttribute('transform', element.getAttribute('transform') ?? '');

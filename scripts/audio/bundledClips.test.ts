@@ -32,14 +32,20 @@ describe.each(CLIP_GROUPS)('$name', ({directory, listClips}) => {
   });
 });
 
-it('has clip ids that are unique, valid Android resource names', () => {
+describe('the clip ids', () => {
   const clipIds = CLIP_GROUPS.flatMap(group =>
     group.listClips().map(clip => clip.id),
   );
-  expect(clipIds.filter(clipId => !/^[a-z][a-z0-9_]*$/.test(clipId))).toEqual(
-    [],
-  );
-  expect(new Set(clipIds).size).toBe(clipIds.length);
+
+  it('are valid Android resource names', () => {
+    expect(clipIds.filter(clipId => !/^[a-z][a-z0-9_]*$/.test(clipId))).toEqual(
+      [],
+    );
+  });
+
+  it('are unique', () => {
+    expect(new Set(clipIds).size).toBe(clipIds.length);
+  });
 });
 
 it('bundles under 45 MB of audio', () => {

@@ -43,6 +43,6 @@ export function hashRecipe(clip: Clip): string {
   return hashContent(JSON.stringify([clip.recipe, clip.encoding]));
 }
 
-export function toSampleCount(seconds: number): number {
+export function convertToSampleCount(seconds: number): number {
   return Math.round(seconds * SAMPLE_RATE);
 }

@@ -6,6 +6,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
+import {writeIfChanged} from '../writeIfChanged';
 import {hashContent, hashRecipe, hashSource, type Clip} from './clip';
 
 const HASHES_FILE_NAME = 'hashes.json';
@@ -34,13 +35,6 @@ export function listClipIds(directory: string): string[] {
 export function readHashes(directory: string): StoredHashes {
   const filePath = path.join(directory, HASHES_FILE_NAME);
   return existsSync(filePath) ? JSON.parse(readFileSync(filePath, 'utf8')) : {};
-}
-
-/** Leaves an unchanged file alone, so that Metro does not reload. */
-export function writeIfChanged(filePath: string, content: string): void {
-  if (!existsSync(filePath) || readFileSync(filePath, 'utf8') !== content) {
-    writeFileSync(filePath, content);
-  }
 }
 
 function writeHashes(directory: string, hashes: StoredHashes): void {

@@ -24,7 +24,7 @@ interface Score {
 }
 
 /** Piano notes that enter `stepSeconds` apart and are all released at `endSeconds`. */
-function composeRoll(
+function composeArpeggio(
   keys: readonly number[],
   startSeconds: number,
   stepSeconds: number,
@@ -74,23 +74,23 @@ const SCORES: Record<keyof typeof SOUND_EFFECT_CLIP_IDS, Score> = {
   // A C major arpeggio that lands on its chord.
   pass: {
     piano: [
-      ...composeRoll([60, 64, 67], 0, 0.11, 0.4),
-      ...composeRoll([48, 64, 67, 72], 0.36, 0.012, 1.2),
+      ...composeArpeggio([60, 64, 67], 0, 0.11, 0.4),
+      ...composeArpeggio([48, 64, 67, 72], 0.36, 0.012, 1.2),
     ],
     strikes: composeChimes([84, 88, 91], 0.4, 0.08),
   },
   // It rises and stays open, like a question: a falling phrase would sound like failure.
   retry: {
     piano: [
-      ...composeRoll([60, 64], 0, 0.01, 0.16),
-      ...composeRoll([62, 65], 0.2, 0.01, 0.36),
-      ...composeRoll([55, 62, 67], 0.4, 0.02, 1),
+      ...composeArpeggio([60, 64], 0, 0.01, 0.16),
+      ...composeArpeggio([62, 65], 0.2, 0.01, 0.36),
+      ...composeArpeggio([55, 62, 67], 0.4, 0.02, 1),
     ],
     strikes: composeChimes([79], 0.44, 0),
   },
   // A pop, then a pentatonic sparkle.
   sticker: {
-    piano: composeRoll([72, 76, 79], 0.12, 0.05, 0.8),
+    piano: composeArpeggio([72, 76, 79], 0.12, 0.05, 0.8),
     strikes: [
       composePop(0, 900),
       ...composeChimes([84, 86, 88, 91, 93, 96], 0.12, 0.055),
@@ -99,11 +99,11 @@ const SCORES: Record<keyof typeof SOUND_EFFECT_CLIP_IDS, Score> = {
   // A fanfare on the chords C, F, G and C.
   celebration: {
     piano: [
-      ...composeRoll([55, 60, 64], 0, 0.1, 0.32),
-      ...composeRoll([48, 64, 67], 0.3, 0.008, 0.56),
-      ...composeRoll([53, 65, 69], 0.6, 0.008, 0.86),
-      ...composeRoll([55, 67, 71], 0.9, 0.008, 1.16),
-      ...composeRoll([48, 55, 64, 67, 72], 1.2, 0.015, 2.4),
+      ...composeArpeggio([55, 60, 64], 0, 0.1, 0.32),
+      ...composeArpeggio([48, 64, 67], 0.3, 0.008, 0.56),
+      ...composeArpeggio([53, 65, 69], 0.6, 0.008, 0.86),
+      ...composeArpeggio([55, 67, 71], 0.9, 0.008, 1.16),
+      ...composeArpeggio([48, 55, 64, 67, 72], 1.2, 0.015, 2.4),
     ],
     strikes: [
       composePop(1.2, 700),
@@ -113,7 +113,7 @@ const SCORES: Record<keyof typeof SOUND_EFFECT_CLIP_IDS, Score> = {
   },
   // Two soft knocks and one neutral fifth.
   padlock: {
-    piano: composeRoll([55, 62], 0.26, 0.015, 0.42),
+    piano: composeArpeggio([55, 62], 0.26, 0.015, 0.42),
     strikes: [composePop(0, 520), composePop(0.13, 440)],
   },
 };

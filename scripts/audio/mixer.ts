@@ -1,4 +1,4 @@
-import {SAMPLE_RATE, toSampleCount} from './clip';
+import {SAMPLE_RATE, convertToSampleCount} from './clip';
 
 export interface Layer {
   readonly samples: Float32Array;
@@ -10,12 +10,13 @@ export function mixLayers(layers: readonly Layer[]): Float32Array {
   const mix = new Float32Array(
     Math.max(
       ...layers.map(
-        layer => toSampleCount(layer.startSeconds) + layer.samples.length,
+        layer =>
+          convertToSampleCount(layer.startSeconds) + layer.samples.length,
       ),
     ),
   );
   for (const {samples, startSeconds, gain} of layers) {
-    const target = mix.subarray(toSampleCount(startSeconds));
+    const target = mix.subarray(convertToSampleCount(startSeconds));
     for (let index = 0; index < samples.length; index += 1) {
       target[index] = (target[index] ?? 0) + (samples[index] ?? 0) * gain;
     }
@@ -30,7 +31,7 @@ export function fadeOut(
   fadeSeconds: number,
 ): Float32Array {
   return samples
-    .slice(0, toSampleCount(holdSeconds + fadeSeconds))
+    .slice(0, convertToSampleCount(holdSeconds + fadeSeconds))
     .map((sample, index) => {
       const progress = Math.max(
         0,
@@ -61,7 +62,7 @@ export function synthesizeStrike(
   return mixLayers(
     partials.map(({frequencyHz, gain, decaySeconds, pitchBendRatio = 0}) => {
       const samples = new Float32Array(
-        toSampleCount(decaySeconds * DECAY_CONSTANT_COUNT),
+        convertToSampleCount(decaySeconds * DECAY_CONSTANT_COUNT),
       ).map((_, index) => {
         const seconds = index / SAMPLE_RATE;
         const bendSeconds =

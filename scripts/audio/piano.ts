@@ -2,7 +2,7 @@ import path from 'node:path';
 import {getItemAt} from '../../domain/getItemAt';
 import {SEMITONES_PER_OCTAVE} from '../../domain/music/pitch';
 import {findSampledKey, getPlaybackRate} from '../../services/audio/sampleIds';
-import {SAMPLE_RATE, toSampleCount} from './clip';
+import {SAMPLE_RATE, convertToSampleCount} from './clip';
 import {fadeOut, type Layer} from './mixer';
 import {decodeFile} from './systemTools';
 
@@ -19,7 +19,7 @@ const LEVEL_WINDOW_SECONDS = 0.3;
 const KEY_RMS = 0.1;
 const DAMPER_SECONDS = 0.3;
 
-const keySamples = new Map<number, Promise<Float32Array>>();
+const samplesByMidi = new Map<number, Promise<Float32Array>>();
 
 function trimToAttack(samples: Float32Array): Float32Array {
   const peak = samples.reduce(
@@ -30,15 +30,19 @@ function trimToAttack(samples: Float32Array): Float32Array {
     sample => Math.abs(sample) >= peak * ATTACK_RATIO,
   );
   return samples.subarray(
-    Math.max(0, attackIndex - toSampleCount(PRE_ATTACK_SECONDS)),
+    Math.max(0, attackIndex - convertToSampleCount(PRE_ATTACK_SECONDS)),
   );
 }
 
 /** The recordings differ by several decibels from one key to the next. */
 function normalizeLevel(samples: Float32Array): Float32Array {
-  const window = samples.subarray(0, toSampleCount(LEVEL_WINDOW_SECONDS));
+  const attackSamples = samples.subarray(
+    0,
+    convertToSampleCount(LEVEL_WINDOW_SECONDS),
+  );
   const rms = Math.sqrt(
-    window.reduce((sum, sample) => sum + sample ** 2, 0) / window.length,
+    attackSamples.reduce((sum, sample) => sum + sample ** 2, 0) /
+      attackSamples.length,
   );
   return samples.map(sample => (sample * KEY_RMS) / rms);
 }
@@ -64,8 +68,8 @@ async function decodeKey(midi: number): Promise<Float32Array> {
 
 /** Returns the whole sound of a key, from its attack. */
 export function loadKey(midi: number): Promise<Float32Array> {
-  const samples = keySamples.get(midi) ?? decodeKey(midi);
-  keySamples.set(midi, samples);
+  const samples = samplesByMidi.get(midi) ?? decodeKey(midi);
+  samplesByMidi.set(midi, samples);
   return samples;
 }
 

@@ -1,12 +1,12 @@
 import {mkdirSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {availableParallelism, tmpdir} from 'node:os';
 import path from 'node:path';
+import {writeIfChanged} from '../writeIfChanged';
 import {
   finalizeDirectory,
   getClipPath,
   listOutdatedClips,
   saveClip,
-  writeIfChanged,
 } from './clipDirectory';
 import {CLIP_GROUPS, NARRATION_SCRIPT_PATH, type ClipGroup} from './clipGroups';
 import {formatNarrationScript} from './narrationClips';

@@ -1,5 +1,5 @@
 import {execFile} from 'node:child_process';
-import {SAMPLE_RATE, toSampleCount, type Encoding} from './clip';
+import {SAMPLE_RATE, convertToSampleCount, type Encoding} from './clip';
 
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 const FFMPEG_OPTIONS = ['-hide_banner', '-nostats', '-nostdin'];
@@ -94,7 +94,10 @@ export async function encodeMp3(
   filePath: string,
 ): Promise<void> {
   const {loudnessLufs, measuredSeconds = Infinity} = encoding;
-  const measuredSamples = samples.subarray(0, toSampleCount(measuredSeconds));
+  const measuredSamples = samples.subarray(
+    0,
+    convertToSampleCount(measuredSeconds),
+  );
   const gainDb = loudnessLufs - (await measureLoudnessLufs(measuredSamples));
   const filters = [
     `volume=${gainDb.toFixed(1)}dB`,

@@ -17,7 +17,7 @@ export interface ScheduledPercussion {
 
 export type ScheduledSound = ScheduledNote | ScheduledPercussion;
 
-export interface SequencePlayback extends Playback {
+interface SequencePlayback extends Playback {
   /** When `startMs` 0 sounds, on the `Clock`'s monotonic time line. */
   readonly originMs: number;
 }

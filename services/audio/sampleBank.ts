@@ -9,7 +9,7 @@ import {
 const ATTACK_AMPLITUDE = 0.005;
 const PRE_ATTACK_SECONDS = 0.001;
 
-export interface Sample {
+interface Sample {
   readonly buffer: AudioBuffer;
   /** Some MP3 decoders keep the encoder's delay, which would make every key 25 ms or more late. */
   readonly attackSeconds: number;

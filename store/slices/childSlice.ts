@@ -10,7 +10,7 @@ import {
 import {requireActiveProfileId} from '../selectors';
 
 /** A game or practice mode that is explained the first time that the child meets it. */
-export type Introduction = GameId | 'inTime' | 'reading';
+type Introduction = GameId | 'inTime' | 'reading';
 
 /** The child who is playing now. */
 export interface ChildSlice {

@@ -15,7 +15,7 @@ import {mapBillingError} from '../../services/billing/storeErrors';
 import type {SliceContext} from '../appState';
 import {ENTITLEMENT_RECORD} from '../persistence/familyRecords';
 
-export type BillingOutcome =
+type BillingOutcome =
   | BillingErrorReason
   | 'purchased'
   | 'pending'

@@ -1,7 +1,7 @@
 import type {SliceContext} from '../appState';
 import {UNREADABLE_COUNT_RECORD} from '../persistence/familyRecords';
 
-export interface SoundFailure {
+interface SoundFailure {
   /** The text of the narration line that could not be spoken, if it was one. */
   readonly caption: string | null;
 }

@@ -16,7 +16,7 @@ import type {SliceContext} from '../appState';
 import {getWeekRecord} from '../persistence/profileRecords';
 import {requireActiveProfileId} from '../selectors';
 
-export interface PracticeDay {
+interface PracticeDay {
   readonly activeSeconds: number;
   readonly isCelebrated: boolean;
 }

@@ -15,7 +15,7 @@ import type {SliceContext} from '../appState';
 import {getPieceRecord} from '../persistence/profileRecords';
 import {requireActiveProfileId, selectHasPlan} from '../selectors';
 
-export type ChildProgress = Readonly<Record<PieceRef['kind'], ProgressById>>;
+type ChildProgress = Readonly<Record<PieceRef['kind'], ProgressById>>;
 
 export interface AttemptRewards {
   readonly stickerId: number | null;

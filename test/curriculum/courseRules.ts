@@ -1,8 +1,12 @@
-import {LESSONS_PER_STAGE, type Lesson, type Song} from '../../domain/course';
+import {
+  getLessonId,
+  LESSONS_PER_STAGE,
+  type Lesson,
+  type Song,
+} from '../../domain/course';
 import {LANGUAGES} from '../../domain/language';
 import {MIDDLE_C} from '../../domain/music/pitch';
 import {getContour, listMelodyNotes} from './analysis';
-import {getLessonId} from './syllabus';
 import {listViolations} from './violations';
 
 const LESSON_COUNT = 210;

@@ -1,5 +1,5 @@
 import {getLesson, LESSONS, SONGS, STAGES} from '../../content';
-import {LESSONS_PER_STAGE} from '../../domain/course';
+import {getLessonId, LESSONS_PER_STAGE} from '../../domain/course';
 import {countFullMeasures} from './analysis';
 import {checkFixedFacts, checkUniqueness} from './courseRules';
 import {
@@ -14,7 +14,7 @@ import {
   checkRange,
   checkTaughtFirst,
 } from './readingRules';
-import {getLessonId, getStageLimits} from './syllabus';
+import {getStageLimits} from './syllabus';
 
 describe('the nine lesson rules', () => {
   it('rule 1 (fixed facts) holds for the course', () => {

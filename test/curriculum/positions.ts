@@ -1,6 +1,6 @@
+import {getLessonId} from '../../domain/course';
 import type {Hand, Note} from '../../domain/music/piece';
 import {getInterval, getPitchName} from './analysis';
-import {getLessonId} from './syllabus';
 
 /** The keys under a hand that does not move. A scale is several positions, joined by crossings. */
 export interface Position {

@@ -1,4 +1,4 @@
-import type {Lesson} from '../../domain/course';
+import {getLessonId, type Lesson} from '../../domain/course';
 import {
   getBeatDurationMs,
   getEndBeat,
@@ -21,12 +21,7 @@ import {
 } from './analysis';
 import {listItems} from './items';
 import {findPositions, isCrossing} from './positions';
-import {
-  FIRST_LESSON_IDS,
-  getLessonId,
-  getStageLimits,
-  isTaught,
-} from './syllabus';
+import {FIRST_LESSON_IDS, getStageLimits, isTaught} from './syllabus';
 import {listViolations} from './violations';
 
 const MAX_WHITE_KEY_COUNT = 16;

@@ -1,12 +1,12 @@
 import {SONGS} from '../../content';
-import {LESSONS_PER_STAGE} from '../../domain/course';
+import {getLessonId, LESSONS_PER_STAGE} from '../../domain/course';
 import {selectHand, type Piece} from '../../domain/music/piece';
 import {listHandNotes} from './analysis';
 import {listReadingItems} from './items';
 import {checkHandOrder} from './musicalRules';
 import {findPositions} from './positions';
 import {checkMeasureSums, checkRange} from './readingRules';
-import {getLessonId, isTaught} from './syllabus';
+import {isTaught} from './syllabus';
 
 function listUntaughtItems(piece: Piece, stageId: number): string[] {
   const lessonId = getLessonId(stageId, LESSONS_PER_STAGE);

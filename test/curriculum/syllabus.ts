@@ -1,9 +1,5 @@
-import {LESSONS_PER_STAGE, type Lesson} from '../../domain/course';
+import {getLessonId, type Lesson} from '../../domain/course';
 import {getItemAt} from '../../domain/getItemAt';
-
-export function getLessonId(stageId: number, order: number): number {
-  return (stageId - 1) * LESSONS_PER_STAGE + order;
-}
 
 type Range = readonly [min: number, max: number];
 

@@ -2,7 +2,7 @@
 const DUPLICATE_WINDOW_MS = 30;
 
 /** One channel of one port. */
-export interface KeyOrigin {
+interface KeyOrigin {
   readonly sourceId: string;
   readonly channel: number;
 }

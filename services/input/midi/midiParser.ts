@@ -1,4 +1,4 @@
-export interface MidiNoteEvent {
+interface MidiNoteEvent {
   readonly midi: number;
   readonly velocity: number;
   /** 0 to 15. */
