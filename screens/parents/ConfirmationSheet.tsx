@@ -7,6 +7,10 @@ import {useLayout} from '../../components/layout/LayoutContext';
 import {Sheet} from '../../components/Sheet';
 import {COLORS, PALETTES, SPACING} from '../../config/theme';
 import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
+import {useColumnLayout} from './useColumnLayout';
+
+/** In design points. */
+const TEXT_WIDTH = 420;
 
 interface ConfirmationSheetProps {
   title: string;
@@ -25,13 +29,13 @@ export function ConfirmationSheet({
   onCancel,
 }: ConfirmationSheetProps) {
   const {t} = useTranslation();
-  const {scale} = useLayout();
+  const {contentWidth} = useLayout();
+  const {gap, textScale} = useColumnLayout();
+  const width = Math.min(TEXT_WIDTH * textScale, contentWidth - 4 * gap);
   return (
     <DoubleTapGuard isOverlay>
       <Sheet>
-        <ScrollView
-          style={{width: 420 * scale}}
-          contentContainerStyle={styles.content}>
+        <ScrollView style={{width}} contentContainerStyle={styles.content}>
           <IconWell
             icon="warning"
             size={52}
@@ -47,21 +51,22 @@ export function ConfirmationSheet({
             align="center">
             {warning}
           </AppText>
-          <View style={styles.buttons}>
-            <TextButton
-              tone="secondary"
-              label={t('common.cancel')}
-              onPress={onCancel}
-              style={styles.button}
-            />
-            <TextButton
-              tone="destructive"
-              label={confirmLabel}
-              onPress={onConfirm}
-              style={styles.button}
-            />
-          </View>
         </ScrollView>
+        {/* Outside the scroll view, so that large text cannot push them out of sight. */}
+        <View style={[styles.buttons, {width}]}>
+          <TextButton
+            tone="secondary"
+            label={t('common.cancel')}
+            onPress={onCancel}
+            style={styles.button}
+          />
+          <TextButton
+            tone="destructive"
+            label={confirmLabel}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </View>
       </Sheet>
     </DoubleTapGuard>
   );
@@ -69,11 +74,6 @@ export function ConfirmationSheet({
 
 const styles = StyleSheet.create({
   content: {alignItems: 'center', gap: SPACING.sm},
-  buttons: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    gap: SPACING.md,
-    marginTop: SPACING.sm,
-  },
+  buttons: {flexDirection: 'row', gap: SPACING.md},
   button: {flex: 1},
 });

@@ -30,8 +30,8 @@ import {useColumnLayout} from './useColumnLayout';
 const STEP_MINUTES = 5;
 /** More cards fill a tablet by themselves. */
 const MAX_PROFILES_WITH_ILLUSTRATION = 2;
-const MAX_STEPPER_WIDTH = 360;
-/** In design points. */
+/** In design points, as are the sizes below. */
+const MAX_CONTROLS_WIDTH = 320;
 const CHARACTER_SIZES = {compact: 84, large: 140};
 
 function GoalStepper({
@@ -58,7 +58,7 @@ function GoalStepper({
   }
 
   return (
-    <View style={[styles.row, styles.stepper]}>
+    <View style={styles.row}>
       {renderStepButton('minus', -STEP_MINUTES)}
       <AppText
         variant="number"
@@ -79,7 +79,7 @@ interface GoalCardProps {
 
 function GoalCard({profile, isOnlyChild}: GoalCardProps) {
   const {t} = useTranslation();
-  const {gap, scale, isTall} = useColumnLayout();
+  const {gap, scale, textScale, isTall} = useColumnLayout();
   const activeSeconds = useAppStore(
     state => state.readToday(profile.id).activeSeconds,
   );
@@ -101,7 +101,14 @@ function GoalCard({profile, isOnlyChild}: GoalCardProps) {
         pose={isReached ? 'cheer' : 'idle'}
         size={CHARACTER_SIZES[isLarge ? 'large' : 'compact'] * scale}
       />
-      <View style={[styles.fill, {gap: isLarge ? SPACING.sm : SPACING.xs}]}>
+      <View
+        style={[
+          styles.fill,
+          {
+            maxWidth: MAX_CONTROLS_WIDTH * textScale,
+            gap: isLarge ? SPACING.sm : SPACING.xs,
+          },
+        ]}>
         <ChildName role="heading" variant="button" align="center" name={name} />
         <GoalStepper profile={profile} />
         <ProgressBar
@@ -146,7 +153,6 @@ export function DailyGoalScreen() {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  card: {flexGrow: 1},
-  stepper: {width: '100%', maxWidth: MAX_STEPPER_WIDTH, alignSelf: 'center'},
+  card: {flexGrow: 1, justifyContent: 'center'},
   fill: {flex: 1},
 });

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/art/Icon';
-import {useLayout} from '../../components/layout/LayoutContext';
 import {PALETTES, RADII, SPACING} from '../../config/theme';
+import {useColumnLayout} from './useColumnLayout';
 
 const TONES = {
   info: {icon: 'info', palette: PALETTES.la},
@@ -26,7 +26,7 @@ export function Notice({
   icon = TONES[tone].icon,
   children,
 }: NoticeProps) {
-  const {scale} = useLayout();
+  const {scale, hasLargeText} = useColumnLayout();
   const {palette} = TONES[tone];
   return (
     <View style={[styles.notice, {backgroundColor: palette.light}]}>
@@ -42,7 +42,11 @@ export function Notice({
         style={styles.text}>
         {text}
       </AppText>
-      {children}
+      {children && (
+        <View style={hasLargeText ? styles.actionBelow : styles.actionBeside}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -50,6 +54,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
@@ -57,4 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   text: {flex: 1},
+  actionBeside: {maxWidth: '45%'},
+  actionBelow: {width: '100%'},
 });

@@ -14,6 +14,7 @@ import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
 import {useTimeout} from '../hooks/useTimeout';
 import type {ScreenProps} from '../navigation/routes';
 import {ParentScreen} from './ParentScreen';
+import {useColumnLayout} from './useColumnLayout';
 
 const MS_PER_SECOND = 1000;
 
@@ -73,6 +74,7 @@ export function ParentGateScreen({
   route,
 }: ScreenProps<'ParentGate'>) {
   const {t} = useTranslation();
+  const {hasLargeText} = useColumnLayout();
   const isUnlocked = useAppStore(state => state.isParentAreaUnlocked);
   const answerGate = useAppStore(state => state.answerGate);
   const remainingSeconds = useRemainingBlockSeconds();
@@ -103,13 +105,15 @@ export function ParentGateScreen({
   return (
     <ParentScreen title={t('gate.title')}>
       <View style={styles.center}>
-        <Card style={styles.card}>
-          <IconWell
-            icon={isBlocked ? 'clock' : 'parents'}
-            size={56}
-            color={TEAL.dark}
-            backgroundColor={TEAL.light}
-          />
+        <Card style={[styles.card, hasLargeText && styles.compactCard]}>
+          {!hasLargeText && (
+            <IconWell
+              icon={isBlocked ? 'clock' : 'parents'}
+              size={56}
+              color={TEAL.dark}
+              backgroundColor={TEAL.light}
+            />
+          )}
           {isBlocked ? (
             <>
               <AppText role="heading" variant="title" align="center">
@@ -137,6 +141,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
     paddingHorizontal: SPACING.xxl,
   },
+  compactCard: {paddingVertical: SPACING.xs},
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useBackInterceptor} from '../../navigation/useBackInterceptor';
 import {ConfirmationSheet} from '../ConfirmationSheet';
 import {ParentScreen} from '../ParentScreen';
+import {useColumnLayout} from '../useColumnLayout';
 import {AvatarPicker} from './AvatarPicker';
 import {TextField} from './TextField';
 import {useProfileForm} from './useProfileForm';
@@ -18,6 +19,7 @@ export function ProfileEditorScreen({
   route,
 }: ScreenProps<'ProfileEditor'>) {
   const {t} = useTranslation();
+  const {hasLargeText} = useColumnLayout();
   const store = useAppStoreApi();
   const profiles = useAppStore(state => state.profiles);
   // Read once, so that the form does not change while the screen leaves after a save or deletion.
@@ -109,14 +111,14 @@ export function ProfileEditorScreen({
         />
       }
       sheet={sheet}>
-      <View style={styles.fields}>
+      <View style={[styles.fields, !hasLargeText && styles.row]}>
         <TextField
           label={t('profiles.name')}
           value={form.fields.name}
           error={form.nameMessage}
           onChangeText={name => form.updateFields({name})}
           autoCapitalize="words"
-          style={styles.name}
+          style={!hasLargeText && styles.name}
         />
         <TextField
           label={t('profiles.birthYear')}
@@ -124,7 +126,7 @@ export function ProfileEditorScreen({
           error={form.birthYearMessage}
           onChangeText={birthYear => form.updateFields({birthYear})}
           inputMode="numeric"
-          style={styles.birthYear}
+          style={!hasLargeText && styles.birthYear}
         />
       </View>
       <AvatarPicker
@@ -146,7 +148,8 @@ export function ProfileEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  fields: {flexDirection: 'row', gap: SPACING.lg},
+  fields: {gap: SPACING.lg},
+  row: {flexDirection: 'row'},
   name: {flex: 3},
   birthYear: {flex: 2},
   delete: {alignSelf: 'flex-start'},

@@ -51,9 +51,7 @@ export function RemindersScreen() {
       <ReminderSwitch settings={settings} onChange={setEnabled} />
       {fault === 'permissionDenied' && (
         <Notice tone="warning" text={t('reminders.permissionDenied')}>
-          <View style={styles.noticeAction}>
-            <OpenSettingsButton />
-          </View>
+          <OpenSettingsButton />
         </Notice>
       )}
       {fault === 'scheduleFailed' && (
@@ -108,7 +106,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   text: {flex: 1},
-  noticeAction: {maxWidth: '45%'},
   message: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
