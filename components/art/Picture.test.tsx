@@ -37,6 +37,6 @@ it('shows the silhouette of a sticker', () => {
 
 it('rejects a sticker id that has no picture', () => {
   expect(() => render(<StickerPicture stickerId={57} size={80} />)).toThrow(
-    'stickerId 57 has no picture',
+    'No picture has the name "stickers/57"',
   );
 });
