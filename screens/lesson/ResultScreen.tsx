@@ -25,7 +25,7 @@ const PORTRAIT_SIZE_RATIO = 0.32;
 
 function Result(params: Routes['Result']) {
   const {pieceRef, outcome, rewards} = params;
-  const {width, height, insets, scale, isPortrait} = useLayout();
+  const {width, insets, scale, isPortrait} = useLayout();
   const {random} = useServices();
   const {guideCharacter} = getPlayablePiece(pieceRef);
   const {actions, runAction} = useResultActions(params);
