@@ -11,7 +11,7 @@ import {useColumnLayout} from './useColumnLayout';
 /** In design points, as are the sizes below. */
 export const MIN_CHILD_TAB_WIDTH = 144;
 const AVATAR_SIZES = {short: 34, tall: 44};
-const LONG_NAME_SIZES = {short: 12, tall: 14};
+const LONG_NAME_SIZES = {short: 12, tall: 13};
 
 interface ChildTabProps extends Omit<ButtonBaseProps, 'isDisabled'> {
   profile: Profile;

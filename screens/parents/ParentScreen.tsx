@@ -8,6 +8,7 @@ import {Header} from '../../components/Header';
 import {LayoutContext, useLayout} from '../../components/layout/LayoutContext';
 import {ScreenContent} from '../../components/ScreenContent';
 import {SPACING, TEAL, TOUCH_TARGETS} from '../../config/theme';
+import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
 
 const HEADER_HEIGHT = 62;
 /** Parents read more and tap more precisely than children, so a tablet enlarges less. */
@@ -79,7 +80,7 @@ export function ParentScreen({
             {children}
           </ScrollView>
         </ScreenContent>
-        {sheet}
+        {sheet ?? <DoubleTapGuard isOverlay />}
       </MaxFontScaleContext>
     </LayoutContext>
   );

@@ -10,6 +10,7 @@ import type {Song} from '../../domain/course';
 import {isPassed} from '../../domain/progress/pieceProgress';
 import {useAppStore} from '../../store/AppStoreContext';
 import {useAccessContext} from '../hooks/useAccessContext';
+import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
 import {calculateSongGridLayout} from './songGridLayout';
 import {SongTile, type SongStatus} from './SongTile';
 
@@ -27,6 +28,7 @@ export function SongGrid({onPressSong}: {onPressSong(songId: number): void}) {
   const progressById = useAppStore(state => state.progress.song);
   const listRef = useRef<FlatList<Song>>(null);
   const [isAtTop, setIsAtTop] = useState(true);
+  const [morePressCount, setMorePressCount] = useState(0);
   const rowHeight = tileHeight + gap;
 
   const openSongs = SONGS.filter(
@@ -39,6 +41,13 @@ export function SongGrid({onPressSong}: {onPressSong(songId: number): void}) {
       return 'suggested';
     }
     return openSongs.includes(song) ? 'open' : 'paidLocked';
+  }
+
+  function showMoreSongs() {
+    setMorePressCount(morePressCount + 1);
+    listRef.current?.scrollToOffset({
+      offset: (visibleRowCount - 1) * rowHeight,
+    });
   }
 
   return (
@@ -83,13 +92,11 @@ export function SongGrid({onPressSong}: {onPressSong(songId: number): void}) {
           iconColor={TEAL.dark}
           edgeColor={TEAL.strong}
           label={t('songs.more')}
-          onPress={() =>
-            listRef.current?.scrollToOffset({
-              offset: (visibleRowCount - 1) * rowHeight,
-            })
-          }
+          onPress={showMoreSongs}
         />
       )}
+      {/* The button disappears, so a second tap would open the song under it. */}
+      {morePressCount > 0 && <DoubleTapGuard key={morePressCount} isOverlay />}
     </>
   );
 }

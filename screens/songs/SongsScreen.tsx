@@ -16,6 +16,7 @@ import {AskGrownUpSheet} from '../AskGrownUpSheet';
 import {ChildHeader} from '../ChildHeader';
 import {WithGoalCelebration} from '../goal/WithGoalCelebration';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
 import type {AppNavigation} from '../navigation/routes';
 import {SongGrid} from './SongGrid';
 
@@ -61,6 +62,7 @@ function SongLibrary() {
         </ChildHeader>
         <SongGrid onPressSong={openSong} />
       </ScreenContent>
+      {!isAskingGrownUp && <DoubleTapGuard isOverlay />}
       {isAskingGrownUp && (
         <AskGrownUpSheet
           characterKey={HOST_CHARACTER}

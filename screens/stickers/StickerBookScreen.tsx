@@ -24,6 +24,7 @@ import {useAccessContext} from '../hooks/useAccessContext';
 import {useNarrator} from '../hooks/useNarrator';
 import {usePlaybackSlot} from '../hooks/usePlaybackSlot';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
 import {AlbumPage} from './AlbumPage';
 import {AlbumPager} from './AlbumPager';
 import {AlbumTabBar} from './AlbumTabBar';
@@ -91,6 +92,7 @@ export function StickerBookScreen() {
           )}
         />
       </ScreenContent>
+      {!isAskingGrownUp && <DoubleTapGuard isOverlay />}
       {isAskingGrownUp && (
         <AskGrownUpSheet
           characterKey={land.characterKey}

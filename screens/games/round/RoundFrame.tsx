@@ -15,6 +15,7 @@ import {useAppStore} from '../../../store/AppStoreContext';
 import {InputChip} from '../../input/InputChip';
 import type {InputSelection} from '../../input/useInputSelection';
 import {PauseSheet} from '../../input/PauseSheet';
+import {DoubleTapGuard} from '../../navigation/DoubleTapGuard';
 import type {AppNavigation} from '../../navigation/routes';
 import {Bounce} from '../Bounce';
 import {GAME_THEMES} from '../gameThemes';
@@ -111,6 +112,8 @@ export function RoundFrame({
           )}
         </View>
       </ScreenContent>
+      {/* Mounted when the sheet closes, so that a second tap on its button is not an answer. */}
+      {pause.reason === null && <DoubleTapGuard isOverlay />}
       {pause.reason !== null && (
         <PauseSheet
           reason={pause.reason}
