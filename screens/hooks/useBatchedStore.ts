@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import type {StoreApi} from 'zustand/vanilla';
 
 /**
@@ -12,19 +12,20 @@ export function useBatchedStore<State, Selection>(
   store: StoreApi<State>,
   selector: (state: State) => Selection,
 ): Selection {
-  const [selection, setSelection] = useState(() => selector(store.getState()));
   const [select] = useState(() => selector);
+  const [selection, setSelection] = useState(() => select(store.getState()));
+  const selectionRef = useRef(selection);
 
   useLayoutEffect(() => {
-    let latestSelection = select(store.getState());
-    setSelection(latestSelection);
-    return store.subscribe(state => {
-      const nextSelection = select(state);
-      if (nextSelection !== latestSelection) {
-        latestSelection = nextSelection;
+    function updateSelection() {
+      const nextSelection = select(store.getState());
+      if (nextSelection !== selectionRef.current) {
+        selectionRef.current = nextSelection;
         setSelection(nextSelection);
       }
-    });
+    }
+    updateSelection();
+    return store.subscribe(updateSelection);
   }, [select, store]);
 
   return selection;
