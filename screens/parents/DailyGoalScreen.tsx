@@ -32,7 +32,7 @@ const STEP_MINUTES = 5;
 const MAX_PROFILES_WITH_ILLUSTRATION = 2;
 /** In design points, as are the sizes below. */
 const MAX_CONTROLS_WIDTH = 320;
-const CHARACTER_SIZES = {compact: 84, large: 140};
+const CHARACTER_SIZES = {compact: 84, large: 150};
 
 function GoalStepper({
   profile: {id, name, dailyGoalMinutes},

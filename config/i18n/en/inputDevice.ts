@@ -67,10 +67,6 @@ export const inputDevice = {
         'Pairing didn’t work. Move closer, disconnect the piano from other devices and try again.',
     },
   },
-  settings: {
-    open: 'Open Settings',
-    failed: 'Settings didn’t open. Open it from your home screen.',
-  },
   mic: {
     searching: 'Checking the microphone…',
     test: 'Microphone test',

@@ -4,7 +4,7 @@ export const inputDevice: typeof english = {
   title: 'Kết nối đàn',
   welcome: 'Chào ba mẹ! {{name}} sẽ tập bằng đàn nào?',
   welcomeHint:
-    'Ba mẹ chọn một cách để thử. Có thể đổi lại trong mục Phụ huynh.',
+    'Ba mẹ chọn một cách để thử. Có thể đổi lại trong Góc phụ huynh.',
   question: '{{name}} tập bằng đàn nào?',
   later: 'Để sau',
   done: 'Xong',
@@ -16,7 +16,7 @@ export const inputDevice: typeof english = {
     },
     mic: {
       title: 'Micrô',
-      hint: 'Nghe mọi loại đàn',
+      hint: 'Đàn cơ, organ',
       description: 'Nghe tiếng đàn cơ hoặc đàn organ đặt gần.',
     },
     screen: {
@@ -35,23 +35,23 @@ export const inputDevice: typeof english = {
     steps: {
       power: 'Bật đàn lên.',
       cable: 'Cắm cáp vào cổng USB của đàn, thường ghi “To Host”.',
-      adapter: 'Cắm đầu kia vào máy này, dùng đầu chuyển nếu cần.',
+      adapter: 'Cắm đầu kia vào thiết bị này, dùng đầu chuyển nếu cần.',
     },
     fallback: 'Đàn sẽ tự hiện ở đây. Trong lúc chờ, bé đàn trên màn hình.',
-    unavailable: 'Máy này không kết nối được với đàn điện',
+    unavailable: 'Thiết bị này không kết nối được với đàn điện',
     unavailableHint:
       'Ba mẹ hãy chọn Micrô để Solfari nghe tiếng từ loa của đàn.',
     sound: 'Âm thanh',
-    keySounds: 'Phát tiếng đàn trên máy này',
+    keySounds: 'Phát tiếng đàn trên thiết bị này',
     keySoundsHint: 'Dành cho đàn không có loa.',
     usbAudio:
       'Khi cắm USB, âm thanh có thể chuyển sang loa của đàn. Nếu không nghe thấy Solfari, ba mẹ tăng âm lượng của đàn.',
   },
   bluetooth: {
     title: 'Đàn có Bluetooth',
-    hint: 'Bật Bluetooth MIDI trên đàn rồi ghép nối tại đây. Ghép nối trong Cài đặt của máy sẽ không dùng được.',
+    hint: 'Bật Bluetooth MIDI trên đàn rồi ghép nối tại đây. Ghép nối trong Cài đặt của thiết bị sẽ không dùng được.',
     location:
-      'Android cần bật Vị trí để tìm đàn. Solfari không hề biết vị trí của ba mẹ.',
+      'Android cần bật Vị trí để tìm đàn. Solfari không dùng vị trí của ba mẹ.',
     pair: 'Ghép nối đàn',
     pairing: 'Đang ghép nối…',
     results: {
@@ -62,14 +62,10 @@ export const inputDevice: typeof english = {
       denied:
         'Solfari chưa được dùng Bluetooth. Trong Cài đặt, ba mẹ cho phép Bluetooth hoặc Thiết bị ở gần rồi ghép nối lại.',
       unavailable:
-        'Máy này không hỗ trợ Bluetooth MIDI. Ba mẹ dùng cáp USB hoặc micrô nhé.',
+        'Thiết bị này không hỗ trợ Bluetooth MIDI. Ba mẹ dùng cáp USB hoặc micrô nhé.',
       failed:
-        'Chưa ghép nối được. Ba mẹ đưa máy lại gần, ngắt đàn khỏi các máy khác rồi thử lại.',
+        'Chưa ghép nối được. Ba mẹ đưa thiết bị lại gần, ngắt đàn khỏi các thiết bị khác rồi thử lại.',
     },
-  },
-  settings: {
-    open: 'Mở Cài đặt',
-    failed: 'Không mở được Cài đặt. Ba mẹ mở từ màn hình chính nhé.',
   },
   mic: {
     searching: 'Đang kiểm tra micrô…',
@@ -79,13 +75,13 @@ export const inputDevice: typeof english = {
       'Cuộc gọi hoặc ứng dụng khác đang dùng micrô. Khi micrô rảnh, Solfari sẽ nghe tiếp.',
     privacy: 'Không ghi âm, không gửi đi đâu.',
     purpose:
-      'Solfari nhận biết nốt nhạc ngay trên máy. Không ghi âm, không gửi đi đâu.',
-    placement: 'Ba mẹ đặt máy lên giá nhạc và giữ phòng yên tĩnh.',
+      'Solfari nhận biết nốt nhạc ngay trên thiết bị. Không ghi âm, không gửi đi đâu.',
+    placement: 'Ba mẹ đặt thiết bị lên giá nhạc và giữ phòng yên tĩnh.',
     ask: 'Cho Solfari nghe tiếng đàn',
     allow: 'Cho phép dùng micrô',
     denied: 'Solfari chưa được dùng micrô',
     steps: {
-      open: 'Chạm Mở Cài đặt.',
+      open: 'Chạm vào Mở Cài đặt.',
       allowIos: 'Bật Micrô.',
       allowAndroid: 'Chọn Quyền, chọn Micrô rồi cho phép.',
       return: 'Quay lại Solfari.',
@@ -97,13 +93,13 @@ export const inputDevice: typeof english = {
   },
   tuning: {
     title: 'Cao độ của đàn',
-    hint: 'Tên nốt hiện sai? Đàn lâu năm thường bị lệch dây. Ba mẹ đàn năm phím để Solfari chỉnh theo đàn nhà mình.',
+    hint: 'Tên nốt hiện sai? Đàn lâu năm thường bị lệch dây. Ba mẹ đàn 5 phím để Solfari chỉnh theo đàn nhà mình.',
     grades: {
       inTune: 'Đàn đúng cao độ',
       slightlyFlat: 'Đàn hơi thấp hơn chuẩn',
-      flat: 'Đàn thấp hơn chuẩn nhiều',
+      flat: 'Đàn thấp hơn chuẩn',
       slightlySharp: 'Đàn hơi cao hơn chuẩn',
-      sharp: 'Đàn cao hơn chuẩn nhiều',
+      sharp: 'Đàn cao hơn chuẩn',
     },
     storedFlat: 'Đã chỉnh cho đàn thấp hơn chuẩn {{percent}}% của nửa cung.',
     storedSharp: 'Đã chỉnh cho đàn cao hơn chuẩn {{percent}}% của nửa cung.',

@@ -6,9 +6,10 @@ import type {BluetoothPairingResult} from '../../../services/input/InputSource';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppStore} from '../../../store/AppStoreContext';
 import {useInputStatus} from '../../input/useInputStatus';
+import {Footnote} from '../Footnote';
 import {Notice} from '../Notice';
-import {OpenSettingsButton} from './OpenSettingsButton';
-import {Footnote, Section, SectionText} from './Section';
+import {OpenSettingsButton} from '../OpenSettingsButton';
+import {Section, SectionText} from './Section';
 
 const RESULT_TONES = {
   connected: 'success',

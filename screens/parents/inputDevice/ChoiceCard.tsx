@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Picture} from '../../../components/art/Picture';
-import {Button} from '../../../components/buttons/Button';
-import {IconWell} from '../../../components/IconWell';
-import {COLORS, SPACING, TEAL} from '../../../config/theme';
+import {ChoiceButton} from '../../../components/buttons/ChoiceButton';
+import {COLORS, RADII, SPACING} from '../../../config/theme';
 import type {InputKind} from '../../../domain/input';
 
 /** Where the cards stand: left of the panel, across the screen, or one above another. */
@@ -31,15 +30,12 @@ export function ChoiceCard({
   const isInRow = arrangement === 'row';
   const align = isInRow ? 'center' : 'left';
   return (
-    <Button
-      role="radio"
-      isChecked={isSelected}
+    <ChoiceButton
+      isSelected={isSelected}
       label={choice.title}
       hint={choice.description}
       onPress={onPress}
-      hasBorder
-      faceColor={isSelected ? TEAL.light : COLORS.white}
-      edgeColor={isSelected ? TEAL.strong : COLORS.border}
+      radius={RADII.card}
       style={isInRow && styles.flexible}
       faceStyle={faceStyles[arrangement]}>
       <Picture name={`inputDevice/${kind}`} width={pictureWidth} />
@@ -54,16 +50,7 @@ export function ChoiceCard({
           {isCompact ? choice.hint : choice.description}
         </AppText>
       </View>
-      {isSelected && (
-        <IconWell
-          icon="check"
-          size={24}
-          color={COLORS.white}
-          backgroundColor={TEAL.dark}
-          style={styles.check}
-        />
-      )}
-    </Button>
+    </ChoiceButton>
   );
 }
 
@@ -81,5 +68,4 @@ const faceStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   flexible: {flex: 1},
   stretched: {alignSelf: 'stretch'},
-  check: {position: 'absolute', top: -6, right: -6},
 });

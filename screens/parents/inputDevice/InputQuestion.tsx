@@ -1,20 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Icon} from '../../../components/art/Icon';
 import {Avatar} from '../../../components/Avatar';
-import {Button} from '../../../components/buttons/Button';
-import {useLayout} from '../../../components/layout/LayoutContext';
-import {
-  COLORS,
-  RADII,
-  SPACING,
-  TEAL,
-  TOUCH_TARGETS,
-} from '../../../config/theme';
+import {COLORS, SPACING} from '../../../config/theme';
 import type {Profile} from '../../../domain/profile';
-
-const CHECK_SIZE = 16;
+import {ChildTab, MIN_CHILD_TAB_WIDTH} from '../ChildTab';
+import {useColumnLayout} from '../useColumnLayout';
 
 interface InputQuestionProps {
   profiles: readonly Profile[];
@@ -31,7 +22,7 @@ export function InputQuestion({
   onSelectProfile,
 }: InputQuestionProps) {
   const {t} = useTranslation();
-  const {scale} = useLayout();
+  const {scale, textScale} = useColumnLayout();
   if (isWelcome) {
     return (
       <View style={styles.welcome}>
@@ -59,43 +50,20 @@ export function InputQuestion({
   }
   return (
     <View role="radiogroup" style={styles.children}>
-      {profiles.map(({id, name, avatarCharacter, inputPreference}) => {
-        const isSelected = id === profile.id;
-        const preference = t(`inputDevice.choices.${inputPreference}.title`);
+      {profiles.map(child => {
+        const preference = t(
+          `inputDevice.choices.${child.inputPreference}.title`,
+        );
         return (
-          <Button
-            key={id}
-            role="radio"
-            isChecked={isSelected}
-            label={`${name}: ${preference}`}
-            onPress={() => onSelectProfile(id)}
-            radius={RADII.tile}
-            hasBorder
-            faceColor={isSelected ? TEAL.light : COLORS.white}
-            edgeColor={isSelected ? TEAL.strong : COLORS.border}
-            style={styles.child}
-            faceStyle={[
-              styles.face,
-              {minHeight: TOUCH_TARGETS.parent * scale},
-            ]}>
-            <Avatar characterKey={avatarCharacter} size={34 * scale} />
-            <View style={styles.child}>
-              <AppText>{name}</AppText>
-              <AppText variant="caption" color={COLORS.textSecondary}>
-                {preference}
-              </AppText>
-            </View>
-            {/* Always takes its width, so that selecting a child does not rewrap the row. */}
-            <View style={{width: CHECK_SIZE * scale}}>
-              {isSelected && (
-                <Icon
-                  name="check"
-                  size={CHECK_SIZE * scale}
-                  color={TEAL.dark}
-                />
-              )}
-            </View>
-          </Button>
+          <ChildTab
+            key={child.id}
+            profile={child}
+            detail={preference}
+            label={`${child.name}: ${preference}`}
+            isSelected={child.id === profile.id}
+            onPress={() => onSelectProfile(child.id)}
+            style={[styles.child, {flexBasis: MIN_CHILD_TAB_WIDTH * textScale}]}
+          />
         );
       })}
     </View>
@@ -107,6 +75,5 @@ const styles = StyleSheet.create({
   welcome: {flexGrow: 1, justifyContent: 'center'},
   flexible: {flex: 1},
   children: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  child: {flexGrow: 1, flexShrink: 1},
-  face: {flexDirection: 'row', gap: 6, paddingHorizontal: 6},
+  child: {flexGrow: 1},
 });

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../../components/AppText';
 import {Picture, type PictureName} from '../../../components/art/Picture';
-import {SPACING, TEAL} from '../../../config/theme';
+import {SPACING} from '../../../config/theme';
+import {NumberedSteps} from '../NumberedSteps';
 import {useColumnLayout} from '../useColumnLayout';
 
 /** In design points. */
@@ -32,16 +32,7 @@ export function Instructions({
         <Picture name={picture} />
       </View>
       <View style={[styles.text, {maxWidth: MAX_TEXT_WIDTH * textScale}]}>
-        {steps.map((step, index) => (
-          <View key={step} style={styles.step}>
-            <AppText variant="badge" color={TEAL.dark}>
-              {index + 1}.
-            </AppText>
-            <AppText variant="paragraph" style={styles.text}>
-              {step}
-            </AppText>
-          </View>
-        ))}
+        <NumberedSteps steps={steps} />
         {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
@@ -58,5 +49,4 @@ const styles = StyleSheet.create({
   picture: {width: '38%', aspectRatio: 10 / 7},
   text: {flex: 1, gap: SPACING.xs},
   actions: {gap: SPACING.sm, marginTop: SPACING.xs},
-  step: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
 });

@@ -3,16 +3,11 @@ import {Platform} from 'react-native';
 import {TextButton} from '../../../components/buttons/TextButton';
 import {useServices} from '../../../services/ServicesContext';
 import {useInputStatus} from '../../input/useInputStatus';
+import {Footnote} from '../Footnote';
+import {OpenSettingsButton} from '../OpenSettingsButton';
 import {Instructions} from './Instructions';
 import {MicrophoneTest} from './MicrophoneTest';
-import {OpenSettingsButton} from './OpenSettingsButton';
-import {
-  Footnote,
-  SearchingSection,
-  Section,
-  SectionGrid,
-  SectionText,
-} from './Section';
+import {SearchingSection, Section, SectionGrid, SectionText} from './Section';
 import type {MicrophonePermission} from './useMicrophonePermission';
 
 function RequestSection({onRequest}: {onRequest(): void}) {

@@ -5,13 +5,16 @@ import {TextButton} from '../../../components/buttons/TextButton';
 import {estimateOffsetCents, gradeTuning} from '../../../domain/tuning';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppStore} from '../../../store/AppStoreContext';
+import {useIsInBackground} from '../../hooks/useIsInBackground';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
-import {useLifecycleListener} from '../../hooks/useLifecycleListener';
+import {useExpectedNote} from '../../input/useExpectedNote';
 import {DoubleTapGuard} from '../../navigation/DoubleTapGuard';
+import {ButtonRow} from '../ButtonRow';
+import {Footnote} from '../Footnote';
 import {Notice} from '../Notice';
 import {ListeningSection} from './ListeningSection';
 import {NoteReadout} from './NoteReadout';
-import {ButtonRow, Footnote, Section, SectionText} from './Section';
+import {Section, SectionText} from './Section';
 import {TuningTest} from './TuningTest';
 import {usePitchListener} from './usePitchListener';
 
@@ -21,14 +24,13 @@ const GRADED_PITCH_COUNT = 5;
 /** Captures while the screen is focused and the app is in the foreground. */
 function useCapture(tuningOffsetCents: number) {
   const {mic} = useServices().inputs;
-  const [isInBackground, setIsInBackground] = useState(false);
-  useLifecycleListener(state => setIsInBackground(state === 'background'));
+  const isInBackground = useIsInBackground();
+  useExpectedNote(null);
   useFocusEffect(
     useCallback(() => {
       if (isInBackground) {
         return undefined;
       }
-      mic.setExpectedNotes([]);
       return mic.startListening(tuningOffsetCents);
     }, [isInBackground, mic, tuningOffsetCents]),
   );

@@ -1,20 +1,19 @@
 import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, Switch, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/art/Icon';
-import {Button} from '../../../components/buttons/Button';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Pill} from '../../../components/Pill';
-import {COLORS, PALETTES, RADII, SPACING, TEAL} from '../../../config/theme';
+import {PALETTES} from '../../../config/theme';
 import {useServices} from '../../../services/ServicesContext';
 import {useAppStore} from '../../../store/AppStoreContext';
 import {useInputStatus} from '../../input/useInputStatus';
+import {Footnote} from '../Footnote';
+import {SwitchRow} from '../SwitchRow';
 import {BluetoothSection} from './BluetoothSection';
 import {Instructions} from './Instructions';
 import {NoteReadout} from './NoteReadout';
 import {
-  Footnote,
   SearchingSection,
   Section,
   SectionColumn,
@@ -70,28 +69,12 @@ function SoundSection() {
   const updateSettings = useAppStore(state => state.updateSettings);
   return (
     <Section icon="speaker" title={t('inputDevice.midi.sound')}>
-      <Button
-        role="switch"
-        isChecked={playsKeySounds}
+      <SwitchRow
         label={t('inputDevice.midi.keySounds')}
-        hint={t('inputDevice.midi.keySoundsHint')}
-        onPress={() => updateSettings({playsMidiKeySounds: !playsKeySounds})}
-        radius={RADII.tile}
-        edgeColor={playsKeySounds ? TEAL.strong : COLORS.border}
-        faceStyle={styles.switchRow}>
-        <View style={styles.switchLabel}>
-          <AppText>{t('inputDevice.midi.keySounds')}</AppText>
-          <SectionText>{t('inputDevice.midi.keySoundsHint')}</SectionText>
-        </View>
-        <View aria-hidden style={styles.switchIndicator}>
-          <Switch
-            value={playsKeySounds}
-            trackColor={{true: TEAL.strong, false: COLORS.muted}}
-            ios_backgroundColor={COLORS.muted}
-            thumbColor={COLORS.white}
-          />
-        </View>
-      </Button>
+        description={t('inputDevice.midi.keySoundsHint')}
+        isOn={playsKeySounds}
+        onChange={playsMidiKeySounds => updateSettings({playsMidiKeySounds})}
+      />
       <Footnote icon="usb" text={t('inputDevice.midi.usbAudio')} />
     </Section>
   );
@@ -125,14 +108,3 @@ export function MidiPanel() {
     </SectionGrid>
   );
 }
-
-const styles = StyleSheet.create({
-  switchRow: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
-  switchIndicator: {pointerEvents: 'none'},
-  switchLabel: {flex: 1},
-});

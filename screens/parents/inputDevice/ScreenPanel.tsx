@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {Footnote} from '../Footnote';
 import {NoteReadout} from './NoteReadout';
-import {Footnote, Section, SectionGrid} from './Section';
+import {Section, SectionGrid} from './Section';
 
 export function ScreenPanel() {
   const {t} = useTranslation();

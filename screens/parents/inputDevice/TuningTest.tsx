@@ -10,10 +10,11 @@ import {
   gradeTuning,
   TUNING_TEST_KEYS,
 } from '../../../domain/tuning';
+import {ButtonRow} from '../ButtonRow';
 import {Notice} from '../Notice';
 import {Instructions} from './Instructions';
 import {ListeningSection} from './ListeningSection';
-import {ButtonRow, SectionText} from './Section';
+import {SectionText} from './Section';
 import {TestKeyboard} from './TestKeyboard';
 import {usePitchListener} from './usePitchListener';
 

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {TextButton} from '../../../components/buttons/TextButton';
 import {useLanguage} from '../../../config/i18n/useLanguage';
-import {SPACING, TEAL} from '../../../config/theme';
+import {TEAL} from '../../../config/theme';
 import type {ProductType} from '../../../domain/entitlement/entitlement';
 import {countRemainingOfflineDays} from '../../../domain/entitlement/entitlementCache';
 import {useAppStore} from '../../../store/AppStoreContext';
+import {ButtonRow} from '../ButtonRow';
 import {Notice} from '../Notice';
 import {BillingNotice} from './BillingNotice';
 import {StatusCard} from './StatusCard';
@@ -51,7 +52,7 @@ export function ActivePlanPanel({
         title={t(`plan.products.${productType}.active`)}
         text={describePlan()}>
         {latestSubscription && (
-          <View style={styles.buttons}>
+          <ButtonRow>
             <TextButton
               label={t('plan.manage')}
               onPress={() => manageSubscription(latestSubscription)}
@@ -65,7 +66,7 @@ export function ActivePlanPanel({
                 style={styles.button}
               />
             )}
-          </View>
+          </ButtonRow>
         )}
       </StatusCard>
       {isLifetime && latestSubscription && (
@@ -86,6 +87,5 @@ export function ActivePlanPanel({
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   button: {flexGrow: 1},
 });
