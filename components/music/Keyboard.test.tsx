@@ -150,3 +150,12 @@ it('has no buttons without handlers', () => {
   renderKeyboard({onKeyDown: undefined, onKeyUp: undefined});
   expect(screen.queryAllByRole('button')).toEqual([]);
 });
+
+it("keeps an upcoming target's marks invisible until it is the target", () => {
+  const target = {midi: 64, alteration: 0, finger: 3};
+  const {setProps} = renderKeyboard({upcomingTargets: [target]});
+  const marks = screen.getByTestId('target-marks', INCLUDE_HIDDEN);
+  expect(marks).toHaveStyle({opacity: 0});
+  setProps({targets: [target]});
+  expect(marks).not.toHaveStyle({opacity: 0});
+});

@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {RADII} from '../../config/theme';
-import {listKeyRectangles} from '../../domain/music/keyboardGeometry';
+import {
+  listKeyRectangles,
+  type KeyRectangle,
+} from '../../domain/music/keyboardGeometry';
 import type {KeyHandlers} from '../../domain/music/keyboardPointers';
 import type {KeyboardRange} from '../../domain/music/keyboardRange';
 import {KeyboardTouchArea} from './KeyboardTouchArea';
@@ -20,6 +23,8 @@ interface KeyboardProps extends Partial<KeyHandlers> {
   readonly width: number;
   readonly height: number;
   readonly targets: readonly KeyTarget[];
+  /** The next step's targets. Their marks wait invisibly, so that the press that lights them mounts none. */
+  readonly upcomingTargets?: readonly KeyTarget[];
   readonly pressedKeys: readonly number[];
   /** The colour of the strip along the top edge. */
   readonly accentColor: string;
@@ -48,12 +53,34 @@ function useStableHandlers(props: Partial<KeyHandlers>) {
   }, []);
 }
 
+/** Returns the targets that lie on `keys`, from left to right, as plain props for memoised components. */
+function locateTargets(
+  targets: readonly KeyTarget[],
+  keys: readonly KeyRectangle[],
+  pressedKeys: readonly number[],
+) {
+  return keys.flatMap(rectangle => {
+    const target = targets.find(({midi}) => midi === rectangle.midi);
+    if (!target) {
+      return [];
+    }
+    const {midi, alteration, finger, hand} = target;
+    const isPressed = pressedKeys.includes(midi);
+    return {midi, alteration, finger, hand, rectangle, isPressed};
+  });
+}
+
+function getTargetId({midi, alteration, finger, hand}: KeyTarget): string {
+  return [midi, alteration, finger, hand].join();
+}
+
 /** Piano keys that fill `width` by `height`. The gaps between them show the parent's background. */
 export const Keyboard = memo(function KeyboardView({
   range: {lowestMidi, highestMidi},
   width,
   height,
   targets,
+  upcomingTargets = [],
   pressedKeys,
   accentColor,
   labelOpacity = 1,
@@ -78,21 +105,13 @@ export const Keyboard = memo(function KeyboardView({
       })),
     [keys, t],
   );
-  const targetKeys = keys.flatMap(rectangle => {
-    const target = targets.find(({midi}) => midi === rectangle.midi);
-    if (!target) {
-      return [];
-    }
-    const {midi, alteration, finger, hand} = target;
-    return {
-      midi,
-      alteration,
-      finger,
-      hand,
-      rectangle,
-      isPressed: pressedKeys.includes(midi),
-    };
-  });
+  const targetKeys = locateTargets(targets, keys, pressedKeys);
+  const markedKeys = new Map(
+    [...locateTargets(upcomingTargets, keys, []), ...targetKeys].map(target => [
+      getTargetId(target),
+      target,
+    ]),
+  );
 
   const renderKeys = (isBlack: boolean) =>
     labelledKeys
@@ -137,10 +156,11 @@ export const Keyboard = memo(function KeyboardView({
         ]}
       />
       <View aria-hidden style={styles.overlay}>
-        {targetKeys.map((target, index) => (
+        {[...markedKeys].map(([targetId, target]) => (
           <TargetKeyContent
-            key={index}
+            key={targetId}
             {...target}
+            isVisible={targetKeys.includes(target)}
             keys={keys}
             noteNames={noteNames}
           />

@@ -178,17 +178,21 @@ const TargetKeyMarks = memo(function TargetKeyMarksView({
 /** The name, finger badge and character on a key to play. A press moves them without re-rendering them. */
 export const TargetKeyContent = memo(function TargetKeyContentView({
   isPressed,
+  isVisible,
   ...markProps
-}: TargetKeyProps) {
+}: TargetKeyProps & {readonly isVisible: boolean}) {
   const top = isPressed ? markProps.rectangle.height * PRESSED_OFFSET_RATIO : 0;
   return (
-    <View style={[StyleSheet.absoluteFill, {top}]}>
+    <View
+      testID="target-marks"
+      style={[StyleSheet.absoluteFill, {top}, !isVisible && styles.hidden]}>
       <TargetKeyMarks {...markProps} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  hidden: {opacity: 0},
   // Sets the character off from a key of its own colour.
   disc: {
     alignItems: 'center',
