@@ -13,7 +13,7 @@ export const TERMS_OF_USE: LegalDocument = {
       paragraphs: [
         {
           en: 'These terms are between you, the parent or guardian, and the publisher named on Solfari’s page in your app store. The store’s own terms also apply. You may use the app for your family’s own learning. You may not sell or redistribute it or its lessons and pictures. The works listed in Credits keep their own licences.',
-          vi: 'Điều khoản này là thỏa thuận giữa ba mẹ hoặc người giám hộ và nhà phát hành có tên trên trang Solfari trong cửa hàng ứng dụng. Điều khoản của cửa hàng cũng được áp dụng. Ba mẹ được dùng ứng dụng cho việc học của gia đình, nhưng không được bán hay phân phối lại ứng dụng, bài học và hình ảnh. Các tác phẩm trong mục Ghi công vẫn theo giấy phép riêng.',
+          vi: 'Điều khoản này là thỏa thuận giữa ba mẹ hoặc người giám hộ và nhà phát hành có tên trên trang Solfari trong cửa hàng ứng dụng. Điều khoản của cửa hàng cũng được áp dụng. Ba mẹ được dùng ứng dụng cho việc học của gia đình, nhưng không được bán hay phân phối lại ứng dụng, bài học và hình ảnh. Các tác phẩm trong mục Bản quyền vẫn theo giấy phép riêng.',
         },
       ],
     },

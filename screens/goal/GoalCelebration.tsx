@@ -26,14 +26,17 @@ const PITCH_RATIO = 0.68;
 
 export function GoalCelebration({onDismiss}: {onDismiss(): void}) {
   const {t} = useTranslation();
-  const {insets, contentWidth, isPortrait, scale} = useLayout();
+  const {insets, contentWidth, contentHeight, isPortrait, scale} = useLayout();
   const activeSeconds = useAppStore(state => state.today.activeSeconds);
   const playEffect = useSoundEffects();
   const speakPrompt = useSpokenPrompt(['goalReached']);
   useBackInterceptor(true, onDismiss);
   useEffect(() => playEffect('celebration'), [playEffect]);
   const rows = listCharacterRows(isPortrait);
-  const characterSize = contentWidth * (isPortrait ? 0.33 : 0.2);
+  const characterSize = Math.min(
+    contentWidth * (isPortrait ? 0.33 : 0.2),
+    contentHeight * 0.35,
+  );
 
   return (
     <>

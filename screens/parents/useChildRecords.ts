@@ -6,7 +6,7 @@ import type {ProgressById} from '../../domain/progress/pieceProgress';
 import {summarizeWeek, type WeekSummary} from '../../domain/report/weekSummary';
 import {useAppStore} from '../../store/AppStoreContext';
 
-export interface ChildRecords {
+interface ChildRecords {
   readonly profile: Profile;
   readonly lessons: ProgressById;
   readWeek(weekStart: LocalDate): PracticeWeek;

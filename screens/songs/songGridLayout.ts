@@ -8,7 +8,7 @@ const CAPTION_HEIGHT = 84;
 /** The part of a row that the screen's bottom edge leaves visible, to show that the grid goes on. */
 const PARTIAL_ROW_FRACTION = 0.45;
 
-export interface SongGridLayout {
+interface SongGridLayout {
   readonly columnCount: number;
   readonly gap: number;
   readonly tileWidth: number;

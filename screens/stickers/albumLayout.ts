@@ -8,7 +8,7 @@ export const PAPER_PADDING = 22;
 /** The inside cover's share of the album's width, or of its height on an upright tablet. */
 const INSIDE_COVER_FRACTION = 0.25;
 
-export interface AlbumLayout {
+interface AlbumLayout {
   readonly height: number;
   /** The inside cover's width, or its height on an upright tablet. */
   readonly insideCoverLength: number;

@@ -35,7 +35,7 @@ export function GameExplanation({
     isPortrait,
     scale,
   } = useLayout();
-  const {scene, restart} = useDemo(steps);
+  const {scene, restartDemo} = useDemo(steps);
   const {guideCharacter, palette} = GAME_THEMES[gameId];
   const buttonAreaSize = BUTTON_AREA_SIZE * scale;
   const availableWidth = contentWidth - (isPortrait ? 0 : buttonAreaSize);
@@ -52,7 +52,7 @@ export function GameExplanation({
         color={palette.strong}
         title={t(`games.names.${gameId}`)}
         isTitleCentered
-        onHearAgain={restart}
+        onHearAgain={restartDemo}
       />
       <View
         style={[

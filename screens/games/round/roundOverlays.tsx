@@ -13,7 +13,7 @@ const COUNTDOWN_START = 3;
 const COUNTDOWN_STEP_MS = 800;
 export const COUNTDOWN_DURATION_MS = COUNTDOWN_START * COUNTDOWN_STEP_MS;
 /** Also keeps a child's last taps off the end screen's buttons. */
-export const TIME_UP_DURATION_MS = 1600;
+const TIME_UP_DURATION_MS = 1600;
 
 const COUNTDOWN_CUE: Cue = {
   lineId: 'gameReady',

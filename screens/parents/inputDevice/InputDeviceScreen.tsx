@@ -38,7 +38,7 @@ export function InputDeviceScreen({
       setInputPreference(profile.id, kind);
     }
     if (kind === 'mic') {
-      permission.request();
+      permission.requestAccess();
     }
   }
 

@@ -71,7 +71,7 @@ export function MicrophonePanel({
       )}
       {isDenied && permission.isRefused && <RefusedSection />}
       {isDenied && !permission.isRefused && (
-        <RequestSection onRequest={permission.request} />
+        <RequestSection onRequest={permission.requestAccess} />
       )}
       {status === 'unavailable' && <UnavailableSection />}
       {(status === 'ready' || status === 'interrupted') && <MicrophoneTest />}

@@ -5,7 +5,7 @@ import {useAppStore} from '../../../store/AppStoreContext';
 export interface MicrophonePermission {
   /** The parent said no, now or earlier. Meaningful only while the microphone's status is 'denied'. */
   readonly isRefused: boolean;
-  request(): Promise<void>;
+  requestAccess(): Promise<void>;
 }
 
 /** Remembers a refusal, because Android's permission check never reports one. */
@@ -22,7 +22,7 @@ export function useMicrophonePermission(): MicrophonePermission {
     );
   }, [permissions]);
 
-  async function request() {
+  async function requestAccess() {
     if (isRequestingRef.current) {
       return;
     }
@@ -36,5 +36,5 @@ export function useMicrophonePermission(): MicrophonePermission {
     setIsRefused(status !== 'granted');
   }
 
-  return {isRefused, request};
+  return {isRefused, requestAccess};
 }

@@ -11,7 +11,7 @@ import {useOffers} from './useOffers';
 /** The store's offers other than the family's own plan, or the reason why there are none. */
 export function OffersPanel() {
   const {t} = useTranslation();
-  const {query, retry} = useOffers();
+  const {query, retryQuery} = useOffers();
   const ownedType = useAppStore(state => state.entitlement.productType);
 
   if (query.status === 'ready') {
@@ -38,7 +38,7 @@ export function OffersPanel() {
           <TextButton
             icon="retry"
             label={t('common.tryAgain')}
-            onPress={retry}
+            onPress={retryQuery}
           />
         )}
       </StatusCard>

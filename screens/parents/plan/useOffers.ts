@@ -13,7 +13,7 @@ type OffersQuery =
   | {readonly status: 'loading' | OffersFailure}
   | {readonly status: 'ready'; readonly offers: readonly Offer[]};
 
-/** Queries the offers on mount and on `retry`. An answer after the timeout replaces the failure. */
+/** Queries the offers on mount and on `retryQuery`. An answer after the timeout replaces the failure. */
 export function useOffers() {
   const {billing} = useServices();
   const refreshEntitlement = useAppStore(state => state.refreshEntitlement);
@@ -44,7 +44,7 @@ export function useOffers() {
     retryCount,
   );
 
-  function retry() {
+  function retryQuery() {
     setQuery({status: 'loading'});
     setRetryCount(count => count + 1);
     refreshEntitlement();
@@ -54,9 +54,9 @@ export function useOffers() {
   useLifecycleListener(state => {
     const hasFailed = query.status !== 'ready' && query.status !== 'loading';
     if (state === 'active' && hasFailed) {
-      retry();
+      retryQuery();
     }
   });
 
-  return {query, retry};
+  return {query, retryQuery};
 }
