@@ -30,19 +30,24 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps) {
   const {t} = useTranslation();
   const {contentWidth} = useLayout();
-  const {gap, textScale} = useColumnLayout();
+  const {gap, textScale, hasLargeText} = useColumnLayout();
   const width = Math.min(TEXT_WIDTH * textScale, contentWidth - 4 * gap);
   return (
     <DoubleTapGuard isOverlay>
       <Sheet>
         <ScrollView style={{width}} contentContainerStyle={styles.content}>
-          <IconWell
-            icon="warning"
-            size={52}
-            color={PALETTES.do.dark}
-            backgroundColor={PALETTES.do.light}
-          />
-          <AppText role="heading" variant="heading" align="center">
+          {!hasLargeText && (
+            <IconWell
+              icon="warning"
+              size={52}
+              color={PALETTES.do.dark}
+              backgroundColor={PALETTES.do.light}
+            />
+          )}
+          <AppText
+            role="heading"
+            variant={hasLargeText ? 'button' : 'heading'}
+            align="center">
             {title}
           </AppText>
           <AppText

@@ -1,5 +1,6 @@
 import {useState, type ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {MaxFontScaleContext} from '../../../components/AppText';
 import {useLayout} from '../../../components/layout/LayoutContext';
 import {Keyboard} from '../../../components/music/Keyboard';
 import {COLORS, RADII, SPACING, TEAL} from '../../../config/theme';
@@ -32,18 +33,21 @@ export function TestKeyboard({
         onLayout={event => setSize(event.nativeEvent.layout)}>
         {size.width > 0 && (
           <View style={styles.keys}>
-            <Keyboard
-              {...keyHandlers}
-              range={getKeyboardRange(
-                isInteractive ? [] : targets,
-                WHITE_KEY_COUNT,
-              )}
-              width={size.width}
-              height={size.height}
-              targets={targets}
-              pressedKeys={[]}
-              accentColor={TEAL.base}
-            />
+            {/* The names are sized to their keys, so they cannot follow the system's text size. */}
+            <MaxFontScaleContext value={1}>
+              <Keyboard
+                {...keyHandlers}
+                range={getKeyboardRange(
+                  isInteractive ? [] : targets,
+                  WHITE_KEY_COUNT,
+                )}
+                width={size.width}
+                height={size.height}
+                targets={targets}
+                pressedKeys={[]}
+                accentColor={TEAL.base}
+              />
+            </MaxFontScaleContext>
           </View>
         )}
       </View>
