@@ -58,6 +58,17 @@ module.exports = [
     },
   },
   {
+    files: ['dev/server/{frame,panel}.js'],
+    languageOptions: {
+      globals: {
+        location: 'readonly',
+        Element: 'readonly',
+        getComputedStyle: 'readonly',
+        TextDecoderStream: 'readonly',
+      },
+    },
+  },
+  {
     files: ['index.js'],
     rules: {
       'no-restricted-imports': ['error', {patterns: ['./dev/*', './test/*']}],

@@ -1,5 +1,4 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const {servePreviewPages} = require('./dev/server/previewMiddleware');
 
 const WEB_MODULES = {
   'react-native': 'react-native-web',
@@ -23,5 +22,9 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {platforms: ['ios', 'android', 'web'], resolveRequest},
-  server: {enhanceMiddleware: servePreviewPages},
+  server: {
+    // Loaded only by the development server, so that a release builds without dev/.
+    enhanceMiddleware: middleware =>
+      require('./dev/server/previewMiddleware').servePreviewPages(middleware),
+  },
 });

@@ -18,6 +18,21 @@ function reloadOnEdit() {
   };
 }
 
+/** Has Metro build the bundle, which it then serves from memory, and shows its count of finished modules. */
+async function buildBundle() {
+  const progressBar = document.querySelector('progress');
+  const response = await fetch(bundleUrl, {
+    headers: {Accept: 'multipart/mixed'},
+  });
+  const reader = response.body.pipeThrough(new TextDecoderStream()).getReader();
+  for (let part = await reader.read(); !part.done; part = await reader.read()) {
+    const percentMatch = part.value.match(/"percent":(\d+)/);
+    if (percentMatch) {
+      progressBar.value = Number(percentMatch[1]) / 100;
+    }
+  }
+}
+
 async function showBuildError() {
   const {message} = await (await fetch(bundleUrl)).json();
   document.getElementById('loading').textContent = message;
@@ -40,6 +55,10 @@ document.addEventListener(
 
 // A phone has its fonts before the first render.
 await Promise.all([...document.fonts].map(font => font.load()));
+
+if (query.has('liveReload')) {
+  await buildBundle();
+}
 
 const script = document.createElement('script');
 script.src = bundleUrl;

@@ -36,7 +36,7 @@ export function ProfileTile({
         onPress={onPress}
         edgeColor={palette.base}
         style={{width, height}}
-        faceStyle={{padding, paddingBottom: 0}}>
+        faceStyle={{paddingTop: padding, paddingHorizontal: padding}}>
         <View
           style={[
             styles.portrait,
