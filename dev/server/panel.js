@@ -33,7 +33,11 @@ function restartApp() {
 }
 
 function updateTestStore({target}) {
-  const {billing} = frame.contentWindow.previewServices;
+  const billing = frame.contentWindow.previewServices?.billing;
+  if (!billing) {
+    restartApp();
+    return;
+  }
   billing.configure(readBillingSwitches());
   if (target.name === 'plan') {
     billing.setOwnedProduct(target.value);
