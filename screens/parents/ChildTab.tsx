@@ -33,7 +33,7 @@ export function ChildTab({profile, detail, ...buttonProps}: ChildTabProps) {
         characterKey={profile.avatarCharacter}
         size={AVATAR_SIZES[sizeKey] * scale}
       />
-      <View style={styles.text}>
+      <View style={[styles.text, isTall && styles.clearOfCheck]}>
         <ChildName
           name={profile.name}
           longNameSize={LONG_NAME_SIZES[sizeKey]}
@@ -49,4 +49,5 @@ export function ChildTab({profile, detail, ...buttonProps}: ChildTabProps) {
 const styles = StyleSheet.create({
   face: {flexDirection: 'row'},
   text: {flex: 1},
+  clearOfCheck: {paddingRight: SPACING.sm},
 });

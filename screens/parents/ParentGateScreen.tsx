@@ -14,6 +14,7 @@ import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
 import {useTimeout} from '../hooks/useTimeout';
 import type {ScreenProps} from '../navigation/routes';
 import {ParentScreen} from './ParentScreen';
+import {TabletIllustration} from './TabletIllustration';
 import {useColumnLayout} from './useColumnLayout';
 
 const MS_PER_SECOND = 1000;
@@ -128,12 +129,13 @@ export function ParentGateScreen({
           )}
         </Card>
       </View>
+      <TabletIllustration characterKey="si" />
     </ParentScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  center: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  center: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   card: {
     maxWidth: '100%',
     alignItems: 'center',

@@ -8,6 +8,8 @@ import {COLORS, PALETTES, SPACING} from '../../../config/theme';
 import {CHARACTER_KEYS, type CharacterKey} from '../../../domain/characters';
 import type {Profile} from '../../../domain/profile';
 
+const PORTRAIT_COLUMN_COUNT = 4;
+
 interface AvatarPickerProps {
   selected: CharacterKey;
   siblings: readonly Profile[];
@@ -20,8 +22,13 @@ export function AvatarPicker({
   onSelect,
 }: AvatarPickerProps) {
   const {t} = useTranslation();
-  const {contentWidth} = useLayout();
-  const pictureSize = contentWidth / CHARACTER_KEYS.length - SPACING.md;
+  const {contentWidth, isPortrait} = useLayout();
+  const columnCount = isPortrait
+    ? PORTRAIT_COLUMN_COUNT
+    : CHARACTER_KEYS.length;
+  const optionWidth = Math.floor(
+    (contentWidth + SPACING.sm) / columnCount - SPACING.sm,
+  );
   const sameAvatarSibling = siblings.find(
     sibling => sibling.avatarCharacter === selected,
   );
@@ -38,11 +45,11 @@ export function AvatarPicker({
               label={t(`common.characters.${characterKey}`)}
               onPress={() => onSelect(characterKey)}
               palette={PALETTES[characterKey]}
-              style={styles.option}>
+              style={{width: optionWidth}}>
               <Character
                 characterKey={characterKey}
                 pose={isSelected ? 'wave' : 'idle'}
-                size={pictureSize}
+                size={optionWidth - SPACING.xs}
               />
             </ChoiceButton>
           );
@@ -59,6 +66,10 @@ export function AvatarPicker({
 
 const styles = StyleSheet.create({
   picker: {gap: SPACING.xs},
-  options: {flexDirection: 'row', gap: SPACING.sm},
-  option: {flex: 1},
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
 });

@@ -9,6 +9,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useBackInterceptor} from '../../navigation/useBackInterceptor';
 import {ConfirmationSheet} from '../ConfirmationSheet';
 import {ParentScreen} from '../ParentScreen';
+import {TabletIllustration} from '../TabletIllustration';
 import {useColumnLayout} from '../useColumnLayout';
 import {AvatarPicker} from './AvatarPicker';
 import {TextField} from './TextField';
@@ -143,6 +144,7 @@ export function ProfileEditorScreen({
           style={styles.delete}
         />
       )}
+      <TabletIllustration characterKey={form.fields.avatarCharacter} />
     </ParentScreen>
   );
 }
