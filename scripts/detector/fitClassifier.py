@@ -1,8 +1,8 @@
-"""Fits the note classifier to the examples of writeExamples.ts and writes its weights.
+"""Fits the note classifier to its examples and writes its weights. trainClassifier.ts runs it.
 
-Usage: python3 fitClassifier.py FEATURE_COUNT WEIGHTS_PATH EXAMPLES_PATH...
+Usage: python3 fitClassifier.py ROW_LENGTH EXAMPLES_PATH WEIGHTS_PATH
 
-The network is a multilayer perceptron with ReLU, trained on cross-entropy with AdamW.
+Each network is a multilayer perceptron with ReLU, trained on cross-entropy with AdamW.
 It is in Python because NumPy's matrix products are many times faster than JavaScript's.
 """
 
@@ -11,19 +11,18 @@ import sys
 
 import numpy as np
 
-HIDDEN_SIZES = [64, 32]
+HIDDEN_SIZES_BY_NETWORK = {"screening": [8], "full": [64, 32]}
 EPOCH_COUNT = 20
 BATCH_SIZE = 512
 LEARNING_RATE = 3e-3
 WEIGHT_DECAY = 0.05
 VALIDATION_ROW_COUNT = 40_000
-# Must equal FEATURE_SCALE in writeExamples.ts.
+# Must equal FEATURE_SCALE in examples.ts.
 FEATURE_SCALE = 32
 MAX_QUANTIZED_WEIGHT = 1023
 
 
-def create_layers(random, feature_count):
-    sizes = [feature_count, *HIDDEN_SIZES, 1]
+def create_layers(random, sizes):
     return [
         (
             random.normal(0, inputs**-0.5, (inputs, outputs)).astype(np.float32),
@@ -58,12 +57,12 @@ def compute_loss(layers, features, labels):
     return np.mean(np.logaddexp(0, logits) - labels * logits)
 
 
-def fit_layers(rows, means, deviations):
+def fit_layers(rows, means, deviations, hidden_sizes):
     def split_rows(batch):
         return (batch[:, 1:] - means) / deviations, batch[:, :1].astype(np.float32)
 
     random = np.random.default_rng(0)
-    layers = create_layers(random, len(means))
+    layers = create_layers(random, [len(means), *hidden_sizes, 1])
     parameters = [parameter for layer in layers for parameter in layer]
     moments = [(np.zeros_like(p), np.zeros_like(p)) for p in parameters]
     validation = split_rows(rows[:VALIDATION_ROW_COUNT])
@@ -90,25 +89,29 @@ def quantize_layer(weights, biases):
     return {
         "scale": scale,
         "biases": [round(float(bias), 4) for bias in biases],
-        "weights": np.round(weights / scale).astype(int).tolist(),
+        "weights": np.round(weights.T / scale).astype(int).tolist(),
     }
 
 
-def main(feature_count, weights_path, *examples_paths):
-    rows = np.concatenate([np.fromfile(path, np.int8) for path in examples_paths])
-    rows = rows.reshape(-1, 1 + int(feature_count))
+def fit_network(rows, hidden_sizes):
     sample = rows[::20, 1:]
     means = sample.mean(0).astype(np.float32)
     deviations = np.maximum(sample.std(0), FEATURE_SCALE / 4).astype(np.float32)
-    (weights, biases), *other_layers = fit_layers(rows, means, deviations)
+    (weights, biases), *other_layers = fit_layers(rows, means, deviations, hidden_sizes)
 
     # Fold the standardisation into the first layer, so that the app passes raw features.
     first_layer = (
         FEATURE_SCALE * weights / deviations[:, None],
         biases - (means / deviations) @ weights,
     )
+    return [quantize_layer(*layer) for layer in [first_layer, *other_layers]]
+
+
+def main(row_length, examples_path, weights_path):
+    rows = np.fromfile(examples_path, np.int8).reshape(-1, int(row_length))
+    networks = {name: fit_network(rows, sizes) for name, sizes in HIDDEN_SIZES_BY_NETWORK.items()}
     with open(weights_path, "w") as weights_file:
-        json.dump([quantize_layer(*layer) for layer in [first_layer, *other_layers]], weights_file)
+        json.dump(networks, weights_file)
 
 
 if __name__ == "__main__":

@@ -4,13 +4,12 @@ import {applyLowPass} from '../../test/audio/filters';
 import type {Instrument} from '../../test/audio/instrument';
 import {createNoiseBurst} from '../../test/audio/noise';
 import {playSampledPiano} from '../../test/audio/sampledPiano';
+import {measureRms, mixInto, pickNumber} from '../../test/audio/signal';
+import {createSeededRandom} from '../../test/seededRandom';
 import {
-  createSeededRandom,
-  measureRms,
-  mixInto,
-  pickNumber,
-} from '../../test/audio/signal';
-import {createSynthesizedPiano} from '../../test/audio/synthesizedPiano';
+  addResonance,
+  createSynthesizedPiano,
+} from '../../test/audio/synthesizedPiano';
 import {loadSoundFont} from './soundFonts';
 
 const MUSESCORE_PATH = '/usr/share/sounds/sf3/MuseScore_General_Full.sf3';
@@ -37,7 +36,8 @@ export function loadInstruments(): (random: RandomSource) => Instrument {
 
 /**
  * Derives a new instrument: each key takes its sound from another key and is a
- * little out of tune, soft notes may be duller, and keys may click.
+ * little out of tune, soft notes may be duller, keys may click, and every
+ * strike may excite the same few resonances of the case and of undamped strings.
  */
 export function varyInstrument(
   random: RandomSource,
@@ -48,6 +48,14 @@ export function varyInstrument(
   const maxKeyDetune = pickNumber(random, 0, 0.08);
   const brightnessHz = pickNumber(random, 1200, 8000);
   const clickGain = random() < 0.3 ? pickNumber(random, 0, 2) : 0;
+  const bodyResonances = Array.from(
+    {length: pickInteger(random, 0, 8)},
+    () => ({
+      frequencyHz: 70 * 2 ** pickNumber(random, 0, 3.5),
+      amplitude: 0.4 * random() ** 2,
+      decayRate: pickNumber(random, 4, 30),
+    }),
+  );
 
   return ({pitch, velocity, durationSeconds}, sampleRate) => {
     const keyRandom = createSeededRandom(keySeed + Math.round(pitch));
@@ -68,6 +76,13 @@ export function varyInstrument(
     const click = createNoiseBurst(random, 0.02 * sampleRate);
     const level = measureRms(samples.subarray(0, 0.1 * sampleRate));
     mixInto(samples, click, 0, clickGain * level);
+    for (const resonance of bodyResonances) {
+      addResonance(samples, sampleRate, {
+        ...resonance,
+        amplitude: level * resonance.amplitude * keyRandom(),
+        phase: 0,
+      });
+    }
     return samples;
   };
 }

@@ -84,7 +84,7 @@ function pickStyle(random: RandomSource) {
     beatSeconds: pickNumber(random, 0.35, 0.9),
     /** Share of the time to the next attempt for which a key sounds; above 2 is the pedal. */
     articulation: pickItem(random, [0.3, 0.6, 0.8, 0.9, 1, 1.2, 1.5, 3, 5]),
-    spreadSeconds: pickItem(random, [0, 0.02, 0.04, 0.06, 0.06, 0.06, 0.15]),
+    spreadSeconds: pickItem(random, [0, 0, 0.02, 0.04, 0.06, 0.06, 0.06, 0.15]),
     meanVelocity: pickNumber(random, 55, 95),
     velocityRange: isTouchSensitive ? pickNumber(random, 10, 28) : 0,
     repeatProbability: pickItem(random, [0, 0, 0.2, 0.6]),

@@ -142,7 +142,7 @@ function applyRoom(
     {samples, sampleRate},
     {
       rt60Seconds: pickNumber(random, 0.2, 1),
-      directToReverberantDb: random() < 0.08 ? 40 : pickNumber(random, -5, 11),
+      directToReverberantDb: random() < 0.12 ? 40 : pickNumber(random, -5, 11),
     },
   );
 }
@@ -188,7 +188,7 @@ export function renderScene(scene: Scene, piano?: Float32Array): Float32Array {
   }
   if (!piano || random() < 0.45) {
     const isLoud = !piano || random() < 0.3;
-    const gain = isLoud ? pickGain(random, -8, 5) : pickGain(random, -30, -10);
+    const gain = isLoud ? pickGain(random, -8, 9) : pickGain(random, -30, -10);
     addSource(applyRoom(scene, renderDistractor(scene)), gain);
   }
   const noiseGain =

@@ -1,9 +1,10 @@
-/** Reads the recordings that the training audio is made of. All come from Debian packages. */
+/** Reads the recordings that the training audio is made of. All come from Debian packages, as does the app's narration. */
 import {execFileSync} from 'node:child_process';
 import {existsSync, mkdirSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {pickInteger, pickItem, shuffleItems} from '../../domain/random';
-import {createSeededRandom, type Recording} from '../../test/audio/signal';
+import {type Recording} from '../../test/audio/signal';
+import {createSeededRandom} from '../../test/seededRandom';
 
 export const WORK_DIRECTORY = path.join(__dirname, '../../build/detector');
 
@@ -15,6 +16,7 @@ const VOICE_DIRECTORIES = [
   '/usr/share/klettres',
   '/usr/share/ktuberling/sounds',
   '/usr/share/tuxpaint/stamps/symbols',
+  path.join(__dirname, '../../assets/audio/narration'),
 ];
 const EFFECT_DIRECTORIES = ['animals', 'household', 'vehicles'].map(
   name => `/usr/share/tuxpaint/stamps/${name}`,
@@ -58,7 +60,7 @@ export function readRecording(audioPath: string): Recording {
 
 function readDirectory(directory: string): Recording[] {
   const names = readdirSync(directory, {recursive: true, encoding: 'utf8'})
-    .filter(name => /\.(g722|ogg|wav)$/.test(name))
+    .filter(name => /\.(g722|mp3|ogg|wav)$/.test(name))
     .filter(name => !TONAL_FILE_PATTERN.test(name))
     .filter(name => !DESCRIPTION_FILE_PATTERN.test(name))
     .sort();
@@ -87,7 +89,7 @@ function synthesizeSentence(index: number): Recording {
   return readRecording(wavPath);
 }
 
-/** Returns groups of recordings of speech: four of people and one of speech synthesisers. */
+/** Returns groups of recordings of speech: four of people and two of speech synthesisers. */
 export function readVoices(): Recording[][] {
   return [
     ...VOICE_DIRECTORIES.map(readDirectory),

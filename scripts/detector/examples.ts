@@ -1,11 +1,4 @@
-/**
- * Usage: tsx scripts/detector/writeExamples.ts FIRST_SEED CLIP_COUNT
- *
- * Renders random clips and writes the classifier's training examples to the work
- * directory. A row is the label and then the features, one signed byte each.
- */
-import {appendFileSync, writeFileSync} from 'node:fs';
-import path from 'node:path';
+/** Renders random clips and labels the detector's candidates in them. */
 import {pickItem, type RandomSource} from '../../domain/random';
 import {ANALYSIS_RATE_HZ} from '../../services/input/microphone/detector/analysisFormat';
 import {
@@ -13,26 +6,31 @@ import {
   listUnexpectedCandidates,
 } from '../../services/input/microphone/detector/candidates';
 import {CENTS_PER_SEMITONE} from '../../services/input/microphone/detector/frequency';
-import {FIRST_UNEXPECTED_STAGE_INDEX} from '../../services/input/microphone/detector/noteDecision';
+import {UNEXPECTED_NOTE_STAGE_INDEX} from '../../services/input/microphone/detector/noteDecision';
 import {extractNoteFeatures} from '../../services/input/microphone/detector/noteFeatures';
-import {analyzeOnset} from '../../services/input/microphone/detector/onsetAnalysis';
+import {
+  analyzeOnset,
+  type OnsetAnalysis,
+} from '../../services/input/microphone/detector/onsetAnalysis';
 import {
   createOnsetTracker,
   type OnsetSnapshot,
 } from '../../services/input/microphone/detector/onsetTracker';
 import {renderNotes, type TimedNote} from '../../test/audio/renderNotes';
-import {createSeededRandom, pickNumber} from '../../test/audio/signal';
+import {pickNumber} from '../../test/audio/signal';
+import {createSeededRandom} from '../../test/seededRandom';
 import {loadInstruments, varyInstrument} from './instruments';
 import {pickAttempts, pickExpectedNotes, type Attempt} from './performance';
 import {renderScene} from './scene';
-import {readEffects, readVoices, WORK_DIRECTORY} from './sources';
+import {readEffects, readVoices} from './sources';
 
 const CLIP_SECONDS = 12;
-const PIANO_CLIP_SHARE = 0.78;
+const PIANO_CLIP_SHARE = 0.85;
+const VARIED_INSTRUMENT_SHARE = 0.85;
 /** Must equal `FEATURE_SCALE` in fitClassifier.py. */
 const FEATURE_SCALE = 32;
 /** Most candidates are unexpected keys that were not played; a sample of them is enough. */
-const UNEXPECTED_NEGATIVE_SHARE = 0.25;
+const UNEXPECTED_NEGATIVE_SHARE = 0.4;
 /** A note belongs to an onset this close, and not to one beyond the second distance. */
 const OWN_NOTE_DISTANCE_MS = 75;
 const OTHER_NOTE_DISTANCE_MS = 125;
@@ -84,22 +82,26 @@ function pickExpectedNotesAt(
   );
 }
 
-function listRows(clip: Clip, snapshot: OnsetSnapshot): number[][] {
+function listRows(
+  clip: Clip,
+  analysis: OnsetAnalysis,
+  includesUnexpected: boolean,
+): number[][] {
   const {random, detuneCents} = clip;
-  const analysis = analyzeOnset(snapshot);
-  const expectedNotes = pickExpectedNotesAt(clip, snapshot.onset.timeMs);
+  const expectedNotes = pickExpectedNotesAt(clip, analysis.onset.timeMs);
   const offset =
     detuneCents / CENTS_PER_SEMITONE + pickNumber(random, -0.1, 0.1);
-  const candidates = expectedNotes.map(midi =>
-    fitExpectedCandidate(analysis, midi, offset),
+  const tuning = {offset, keyRadius: 0.5};
+  const candidates = expectedNotes.flatMap(
+    midi => fitExpectedCandidate(analysis, midi, tuning) ?? [],
   );
-  if (snapshot.stageIndex >= FIRST_UNEXPECTED_STAGE_INDEX) {
+  if (includesUnexpected) {
     candidates.push(
       ...listUnexpectedCandidates(analysis, expectedNotes, offset),
     );
   }
   return candidates.flatMap(candidate => {
-    const label = getLabel(clip, snapshot, candidate.midi);
+    const label = getLabel(clip, analysis, candidate.midi);
     const isKept =
       label ||
       expectedNotes.includes(candidate.midi) ||
@@ -117,26 +119,29 @@ function listRows(clip: Clip, snapshot: OnsetSnapshot): number[][] {
   });
 }
 
-function writeExamples(firstSeed: number, clipCount: number): void {
+/** Returns a function that gives the examples of the clip with a seed. A row is the label and then the features. */
+export function createExampleSource(): (seed: number) => number[][] {
   const pickInstrument = loadInstruments();
   const sampleRate = ANALYSIS_RATE_HZ;
   const sources = {voices: readVoices(), effects: readEffects()};
-  const outputPath = path.join(WORK_DIRECTORY, `examples-${firstSeed}.bin`);
-  writeFileSync(outputPath, '');
 
-  for (let seed = firstSeed; seed < firstSeed + clipCount; seed++) {
+  return seed => {
     const random = createSeededRandom(seed);
     const attempts = pickAttempts(random, CLIP_SECONDS - 0.5);
     if (attempts.length === 0) {
-      continue;
+      return [];
     }
     const hasPiano = random() < PIANO_CLIP_SHARE;
     const playedNotes = hasPiano ? attempts.flatMap(({notes}) => notes) : [];
     const detuneCents = pickNumber(random, -50, 50);
+    const instrument = pickInstrument(random);
     const piano = renderNotes(playedNotes, {
       sampleRate,
       detuneCents,
-      instrument: varyInstrument(random, pickInstrument(random)),
+      instrument:
+        random() < VARIED_INSTRUMENT_SHARE
+          ? varyInstrument(random, instrument)
+          : instrument,
       releaseSeconds: pickNumber(random, 0.08, 0.6),
     });
     const scene = {
@@ -148,14 +153,18 @@ function writeExamples(firstSeed: number, clipCount: number): void {
     const clip = {random, attempts, playedNotes, detuneCents};
     const rows: number[][] = [];
     const trackOnsets = createOnsetTracker(sampleRate, snapshot => {
-      rows.push(...listRows(clip, snapshot));
+      const analysis = analyzeOnset(snapshot);
+      // Rendering takes most of the time, so each onset is used with two draws of the expected notes.
+      rows.push(
+        ...listRows(
+          clip,
+          analysis,
+          snapshot.stageIndex >= UNEXPECTED_NOTE_STAGE_INDEX,
+        ),
+        ...listRows(clip, analysis, false),
+      );
     });
     trackOnsets(renderScene(scene, hasPiano ? piano : undefined));
-    appendFileSync(
-      outputPath,
-      Buffer.concat(rows.map(row => Buffer.from(row))),
-    );
-  }
+    return rows;
+  };
 }
-
-writeExamples(Number(process.argv[2]), Number(process.argv[3]));
