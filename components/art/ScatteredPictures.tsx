@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Picture, type PictureName} from './Picture';
 
@@ -22,6 +23,11 @@ export function ScatteredPictures({
   opacity,
 }: ScatteredPicturesProps) {
   const windowSize = useWindowDimensions();
+  // Faint decoration can follow the screen's first render.
+  const hasMounted = useDeferredValue(true, false);
+  if (!hasMounted) {
+    return null;
+  }
   return placements.map(({x, y, width, rotationDegrees = 0}, index) => (
     <Picture
       key={index}

@@ -1,4 +1,4 @@
-import {Fragment, memo} from 'react';
+import {Fragment, memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, PALETTES, RADII} from '../../config/theme';
 import {
@@ -47,7 +47,10 @@ export const KeyNames = memo(function KeyNamesView({
   opacity,
 }: KeyNamesProps) {
   const middleC = keys.find(key => key.midi === MIDDLE_C);
-  const namedKeys = opacity > 0 ? keys.filter(key => !key.isBlack) : [];
+  // The names are a seventh of Play's views, so they follow the screen's first render.
+  const hasMounted = useDeferredValue(true, false);
+  const namedKeys =
+    hasMounted && opacity > 0 ? keys.filter(key => !key.isBlack) : [];
   return (
     <>
       {middleC && (
