@@ -84,3 +84,26 @@ scene('data from a newer version', async ({app, capture}) => {
   await app.launch({family: 'empty', storedEntries: {schemaVersion: '999'}});
   await capture('fault-newer-data');
 });
+
+scene('full disk', async ({app, capture}) => {
+  await app.launchAsChild();
+  await app.page.evaluate(() => {
+    const {billing, keyValueStore} = window.previewServices;
+    keyValueStore.setString = () => {
+      throw new Error('The disk is full');
+    };
+    billing.setOwnedProduct('none');
+  });
+  await capture('fault-unsaved');
+});
+
+scene('render error', async ({app, capture}) => {
+  await app.launchAsChild();
+  await app.page.evaluate(() => {
+    window.previewServices.random = () => {
+      throw new Error('The random source failed');
+    };
+  });
+  await app.tap(app.t('map.parents'));
+  await capture('fault-render-error');
+});
