@@ -1,32 +1,34 @@
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useReducer, useSyncExternalStore} from 'react';
 import type {StoreApi} from 'zustand/vanilla';
+
+/** Longer than a render, so that a burst is still recognised after it has waited for one. */
+const BURST_GAP_MS = 40;
 
 /**
  * Like zustand's `useStore`, for stores that input events change. `useStore` renders after every
- * change, so a burst of MIDI messages queues behind its own renders. Here React schedules the
- * render, and the changes that arrive before it share it.
- *
- * The first render's `selector` is kept, so it must not depend on props that change.
+ * change, so a burst of MIDI messages queues behind its own renders. Here a lone change renders
+ * at once, and the later changes of a burst share a render that React schedules.
  */
 export function useBatchedStore<State, Selection>(
   store: StoreApi<State>,
   selector: (state: State) => Selection,
 ): Selection {
-  const [select] = useState(() => selector);
-  const [selection, setSelection] = useState(() => select(store.getState()));
-  const selectionRef = useRef(selection);
-
-  useLayoutEffect(() => {
-    function updateSelection() {
-      const nextSelection = select(store.getState());
-      if (nextSelection !== selectionRef.current) {
-        selectionRef.current = nextSelection;
-        setSelection(nextSelection);
-      }
-    }
-    updateSelection();
-    return store.subscribe(updateSelection);
-  }, [select, store]);
-
-  return selection;
+  const [, scheduleRender] = useReducer(count => count + 1, 0);
+  const subscribe = useCallback(
+    (renderIfChanged: () => void) => {
+      let lastChangeMs = -Infinity;
+      return store.subscribe(() => {
+        const nowMs = performance.now();
+        const isBurst = nowMs - lastChangeMs < BURST_GAP_MS;
+        lastChangeMs = nowMs;
+        if (isBurst) {
+          scheduleRender();
+        } else {
+          renderIfChanged();
+        }
+      });
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

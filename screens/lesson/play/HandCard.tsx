@@ -55,12 +55,7 @@ export function HandCard({
     <Card
       edgeColor={CARD_EDGE_COLORS[characterKey]}
       style={[styles.card, {width, height: width * (isCompact ? 1.1 : 1.55)}]}>
-      <LiveHandDiagram
-        key={hand}
-        store={store}
-        hand={hand}
-        size={width - 8 * scale}
-      />
+      <LiveHandDiagram store={store} hand={hand} size={width - 8 * scale} />
       {!isCompact && (
         <AppText size={13 * scale} color={COLORS.textSecondary}>
           {t(`music.hands.${hand}`)}
