@@ -19,6 +19,7 @@ import {WithGoalCelebration} from '../goal/WithGoalCelebration';
 import {useAccessContext} from '../hooks/useAccessContext';
 import {useNarrator} from '../hooks/useNarrator';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
 import type {AppNavigation, ScreenProps} from '../navigation/routes';
 import {GuideMarker} from './GuideMarker';
 import {LandIsland, type LandStatus} from './LandIsland';
@@ -93,6 +94,7 @@ function LandMap({
         />
         <MapTopBar profile={profile} suggestsSongs={!currentLand} />
       </ScreenContent>
+      {!paidLand && <DoubleTapGuard isOverlay />}
       {paidLand && (
         <AskGrownUpSheet
           characterKey={paidLand.characterKey}

@@ -24,6 +24,7 @@ import {WithGoalCelebration} from '../goal/WithGoalCelebration';
 import {useAccessContext} from '../hooks/useAccessContext';
 import {useNarrator} from '../hooks/useNarrator';
 import {useSpokenPrompt} from '../hooks/useSpokenPrompt';
+import {DoubleTapGuard} from '../navigation/DoubleTapGuard';
 import type {AppNavigation, ScreenProps} from '../navigation/routes';
 import {StarCountPill} from '../StarCountPill';
 import {StageRow} from './StageRow';
@@ -155,6 +156,7 @@ function StageList({land}: {land: Land}) {
           ))}
         </View>
       </ScreenContent>
+      {!isAskingGrownUp && <DoubleTapGuard isOverlay />}
       {isAskingGrownUp && (
         <AskGrownUpSheet
           characterKey={land.characterKey}

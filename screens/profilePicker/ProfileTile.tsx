@@ -1,14 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Character} from '../../components/art/Character';
 import {Button} from '../../components/buttons/Button';
 import {PointingHand} from '../../components/buttons/PointingHand';
+import {ChildName} from '../../components/ChildName';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {Loop} from '../../components/motion/Motion';
 import {COLORS, PALETTES, RADII} from '../../config/theme';
 import type {Profile} from '../../domain/profile';
-
-const SHORT_NAME_LENGTH = 9;
 
 interface ProfileTileProps {
   profile: Profile;
@@ -57,14 +55,12 @@ export function ProfileTile({
           </Loop>
         </View>
         <View style={[styles.nameArea, {height: 62 * scale}]}>
-          <AppText
-            variant={
-              profile.name.length > SHORT_NAME_LENGTH ? 'badge' : 'title'
-            }
+          <ChildName
+            name={profile.name}
+            variant="title"
+            longNameSize={14}
             align="center"
-            numberOfLines={2}>
-            {profile.name}
-          </AppText>
+          />
         </View>
       </Button>
       {isSuggested && (
