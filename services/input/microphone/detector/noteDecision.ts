@@ -5,7 +5,7 @@ import {extractNoteFeatures} from './noteFeatures';
 import type {OnsetAnalysis} from './onsetAnalysis';
 
 /** By stage. A clear note is accepted at once, and a doubtful one waits for more audio. */
-const EXPECTED_NOTE_THRESHOLDS = [0.99, 0.97, 0.93, 0.85];
+const EXPECTED_NOTE_THRESHOLDS = [0.995, 0.98, 0.95, 0.9];
 const UNEXPECTED_NOTE_THRESHOLD = 0.95;
 /** An unexpected note costs the child a miss, and a short syllable can pass for one at earlier stages. */
 export const UNEXPECTED_NOTE_STAGE_INDEX = 2;
