@@ -1,4 +1,4 @@
-import {convertHzToPitch} from '../services/input/microphone/detector/frequency';
+import {convertHzToPitch} from './music/frequency';
 import {createNoteDetector} from '../services/input/microphone/noteDetector';
 import {renderNotes} from '../test/audio/renderNotes';
 import {

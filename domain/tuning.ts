@@ -1,4 +1,5 @@
 import {MAX_TUNING_OFFSET_CENTS} from './input';
+import {CENTS_PER_SEMITONE} from './music/frequency';
 import {SEMITONES_PER_OCTAVE} from './music/pitch';
 import {calculateMedian, clamp} from './statistics';
 
@@ -7,7 +8,6 @@ import {calculateMedian, clamp} from './statistics';
 /** Middle C to G. */
 export const TUNING_TEST_KEYS: readonly number[] = [60, 62, 64, 65, 67];
 
-const CENTS_PER_SEMITONE = 100;
 /** The first key alone may lie a little outside the range that can be stored. */
 const MAX_FIRST_KEY_CENTS = MAX_TUNING_OFFSET_CENTS + 10;
 /** Under half a semitone, so that a neighbouring key never passes for the requested one. */

@@ -1,5 +1,5 @@
 import {SOUND_EFFECT_CLIP_IDS} from '../../content/clipIds';
-import {SEMITONES_PER_OCTAVE} from '../../domain/music/pitch';
+import {convertPitchToHz} from '../../domain/music/frequency';
 import {CLIP_LOUDNESS_LUFS, type Clip, type Encoding} from './clip';
 import {mixLayers, synthesizeStrike, type DampedSine} from './mixer';
 import {renderPianoNotes, type PianoNote} from './piano';
@@ -11,7 +11,6 @@ const ENCODING: Encoding = {
   kilobitsPerSecond: 64,
   loudnessLufs: CLIP_LOUDNESS_LUFS,
 };
-const A4 = {midi: 69, frequencyHz: 440};
 
 interface Strike {
   readonly startSeconds: number;
@@ -48,8 +47,7 @@ function composeChimes(
   stepSeconds: number,
 ): Strike[] {
   return keys.map((midi, index) => {
-    const frequencyHz =
-      A4.frequencyHz * 2 ** ((midi - A4.midi) / SEMITONES_PER_OCTAVE);
+    const frequencyHz = convertPitchToHz(midi);
     return {
       startSeconds: startSeconds + index * stepSeconds,
       partials: [

@@ -5,7 +5,7 @@ import {
   fitExpectedCandidate,
   listUnexpectedCandidates,
 } from '../../services/input/microphone/detector/candidates';
-import {CENTS_PER_SEMITONE} from '../../services/input/microphone/detector/frequency';
+import {CENTS_PER_SEMITONE} from '../../domain/music/frequency';
 import {UNEXPECTED_NOTE_STAGE_INDEX} from '../../services/input/microphone/detector/noteDecision';
 import {extractNoteFeatures} from '../../services/input/microphone/detector/noteFeatures';
 import {

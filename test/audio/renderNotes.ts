@@ -1,5 +1,5 @@
 import {getBeatDurationMs, type Piece} from '../../domain/music/piece';
-import {CENTS_PER_SEMITONE} from '../../services/input/microphone/detector/frequency';
+import {CENTS_PER_SEMITONE} from '../../domain/music/frequency';
 import type {Instrument} from './instrument';
 import {playSampledPiano} from './sampledPiano';
 import {measureRms, mixInto} from './signal';

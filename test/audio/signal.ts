@@ -1,8 +1,6 @@
 import type {RandomSource} from '../../domain/random';
 import {createResampler} from '../../services/input/microphone/detector/resampler';
 
-export {createSeededRandom} from '../seededRandom';
-
 export interface Recording {
   readonly samples: Float32Array;
   readonly sampleRate: number;

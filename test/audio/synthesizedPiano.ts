@@ -1,6 +1,6 @@
 import {MIDDLE_C} from '../../domain/music/pitch';
 import {pickInteger, type RandomSource} from '../../domain/random';
-import {convertPitchToHz} from '../../services/input/microphone/detector/frequency';
+import {convertPitchToHz} from '../../domain/music/frequency';
 import {
   getPartialRatio,
   getTypicalInharmonicity,

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {convertPitchToHz} from '../../../services/input/microphone/detector/frequency';
+import {convertPitchToHz} from '../../../domain/music/frequency';
 import {
   advanceTime,
   applyEvent,

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {convertHzToPitch} from '../../../services/input/microphone/detector/frequency';
+import {convertHzToPitch} from '../../../domain/music/frequency';
 import {useServices} from '../../../services/ServicesContext';
 
 /** Calls `onPitch` with the fractional MIDI number of each single note that the microphone hears. */

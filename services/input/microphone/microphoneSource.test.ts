@@ -1,3 +1,4 @@
+import {convertPitchToHz} from '../../../domain/music/frequency';
 import {createFakeAudio} from '../../../test/audio.fake';
 import {createMicrophoneSource} from './microphoneSource';
 
@@ -57,7 +58,7 @@ async function setUp(permission = 'granted') {
   }
   const feedSilence = sampleRate => feedSignal(600, () => 0, sampleRate);
   function feedNote(midi, sampleRate) {
-    const frequencyHz = 440 * 2 ** ((midi - 69) / 12);
+    const frequencyHz = convertPitchToHz(midi);
     feedSignal(600, seconds => getToneSample(frequencyHz, seconds), sampleRate);
   }
   const listPressedKeys = () => presses.map(event => event.midi);

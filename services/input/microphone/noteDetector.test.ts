@@ -6,7 +6,7 @@ import {mixInto, scaleToRms} from '../../../test/audio/signal';
 import {createSeededRandom} from '../../../test/seededRandom';
 import {createSynthesizedPiano} from '../../../test/audio/synthesizedPiano';
 import {renderVoice} from '../../../test/audio/synthesizedVoice';
-import {convertHzToPitch} from './detector/frequency';
+import {convertHzToPitch} from '../../../domain/music/frequency';
 
 const SAMPLE_RATE = 16000;
 const [C3, C4, D4, E4, F4, G4, C5] = [48, 60, 62, 64, 65, 67, 72];

@@ -3,7 +3,7 @@ import {
   listUnexpectedCandidates,
   type Candidate,
 } from './detector/candidates';
-import {CENTS_PER_SEMITONE} from './detector/frequency';
+import {CENTS_PER_SEMITONE} from '../../../domain/music/frequency';
 import {
   findSingleNoteHz,
   isNoteStruck,

@@ -1,3 +1,4 @@
+import {CENTS_PER_SEMITONE} from '../../../domain/music/frequency';
 import {SEMITONES_PER_OCTAVE} from '../../../domain/music/pitch';
 import type {OwnSound} from '../../audio/PianoSampler';
 
@@ -11,7 +12,6 @@ const RETENTION_MS = 5000;
 const HARMONIC_INTERVALS = [19, 28, 31];
 /** Below one, so that a neighbouring key counts on a piano near concert pitch. */
 const TOLERANCE_SEMITONES = 0.75;
-const CENTS_PER_SEMITONE = 100;
 /** The drum is pitched below this range and the ticks above it. */
 const PERCUSSION_FREE_RANGE = {lowestMidi: 57, highestMidi: 88};
 

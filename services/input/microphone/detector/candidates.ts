@@ -1,4 +1,4 @@
-import {convertHzToPitch} from './frequency';
+import {convertHzToPitch} from '../../../../domain/music/frequency';
 import {fitHarmonicSeries, type SeriesFit} from './harmonicSeries';
 import type {OnsetAnalysis} from './onsetAnalysis';
 import {findPitchNear} from './pitchSalience';

@@ -1,5 +1,5 @@
 import {MIDDLE_C} from '../../../../domain/music/pitch';
-import {convertPitchToHz} from './frequency';
+import {convertPitchToHz} from '../../../../domain/music/frequency';
 import type {SpectralPeak} from './onsetSpectrum';
 
 export const PARTIAL_COUNT = 12;

@@ -37,7 +37,7 @@ const TYPICAL_ONSET_INTERVAL_MS = 200;
 const MAX_ONSET_INTERVAL_MS = 600;
 
 /** Features are limited to plus or minus this value. */
-export const MAX_FEATURE_VALUE = 3.9;
+const MAX_FEATURE_VALUE = 3.9;
 
 function getRelativeSalience(analysis: OnsetAnalysis, pitch: number): number {
   const {salience, maxSalience} = analysis;

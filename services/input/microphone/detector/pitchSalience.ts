@@ -1,4 +1,4 @@
-import {convertHzToPitch} from './frequency';
+import {convertHzToPitch} from '../../../../domain/music/frequency';
 import {
   getPartialRatio,
   getTypicalInharmonicity,

@@ -1,4 +1,4 @@
-import {SEMITONES_PER_OCTAVE} from '../../../../domain/music/pitch';
+import {SEMITONES_PER_OCTAVE} from './pitch';
 
 const A4_MIDI = 69;
 const A4_FREQUENCY_HZ = 440;
