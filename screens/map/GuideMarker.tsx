@@ -12,6 +12,8 @@ import {clamp} from '../../domain/statistics';
 import type {MapPoint} from './mapLayout';
 
 const BUTTON_SIZE = 66;
+/** How far the pointing hand reaches past the button. */
+const HAND_OVERHANG = 28;
 const NAME_AREA_WIDTH = 190;
 
 interface GuideMarkerProps {
@@ -85,7 +87,10 @@ export function GuideMarker({
             style={[
               styles.item,
               {
-                left: anchor.x + islandWidth * 0.2,
+                left: Math.min(
+                  anchor.x + islandWidth * 0.2,
+                  width - (BUTTON_SIZE + HAND_OVERHANG) * scale,
+                ),
                 top: anchor.y + islandWidth * 0.14 - BUTTON_SIZE * scale,
               },
             ]}

@@ -1,4 +1,5 @@
 import {getLesson} from '../../../content';
+import {getBeatDurationMs} from '../../../domain/music/piece';
 import {groupIntoSteps} from '../../../domain/play/steps';
 import {
   launchAtLesson,
@@ -12,6 +13,9 @@ import type {PreviewDriver} from '../../../test/e2e/previewDriver';
 import {scene} from '../scene';
 
 const WRONG_KEY = 71;
+const LATE_NOTE_INDEX = 3;
+/** From the tap to the count-in's first tick, with room for a slow render. */
+const SAMPLER_LEAD_MS = 200;
 
 async function finishLesson(
   app: PreviewDriver,
@@ -26,6 +30,32 @@ async function finishLesson(
 function listOpeningKeys(lessonId: number, stepCount: number): number[] {
   const steps = groupIntoSteps(getLesson(lessonId).notes).slice(0, stepCount);
   return steps.flatMap(step => step.notes.map(note => note.midi));
+}
+
+/** Chooses the full tempo of a lesson in 3/4, and has the page play it with one late note. */
+async function playInTime(app: PreviewDriver, lessonId: number) {
+  const {notes, tempoBpm, beatsPerMeasure} = getLesson(lessonId);
+  const presses = notes.map(({midi, startBeat}, index) => ({
+    midi,
+    delayMs:
+      (beatsPerMeasure + startBeat + (index === LATE_NOTE_INDEX ? 0.5 : 0)) *
+        getBeatDurationMs(tempoBpm) +
+      SAMPLER_LEAD_MS,
+  }));
+  await app
+    .getControl(app.t('lesson.tempos.full'))
+    .evaluate((button, timedPresses) => {
+      const {screen} = window.previewServices.inputs;
+      button.addEventListener('click', () => {
+        for (const {midi, delayMs} of timedPresses) {
+          setTimeout(() => {
+            screen.pressKey(midi);
+            screen.releaseKey(midi);
+          }, delayMs);
+        }
+      });
+    }, presses);
+  await app.tap(app.t('lesson.tempos.full'));
 }
 
 scene('first lesson', async ({app, capture}) => {
@@ -65,13 +95,9 @@ scene('rhythm stage', async ({app, capture}) => {
   await capture('result-modes');
   await app.tap(t('lesson.modes.inTime'));
   await capture('in-time-tempo');
-  await app.tap(t('lesson.tempos.full'));
+  await playInTime(app, 43);
   await capture('in-time-count-in');
-  await app.page.waitForTimeout(900);
-  for (const midi of listOpeningKeys(43, 3)) {
-    await app.playKeys([midi]);
-    await app.page.waitForTimeout(500);
-  }
+  await app.page.getByTestId('step-mark-late').waitFor();
   await capture('in-time-play');
   await app.getControl(t('result.actions.map')).waitFor({timeout: 60_000});
   await capture('in-time-result');
