@@ -12,7 +12,7 @@ const INHARMONICITY_FACTORS = [1, 0.5, 0, 1.6, 2.5];
 /** A peak within this share of a partial's frequency belongs to the partial: 26 cents. */
 const MATCH_TOLERANCE = 0.015;
 
-export interface HarmonicSeries {
+interface HarmonicSeries {
   readonly fundamentalHz: number;
   /** The coefficient B in f(n) = n f sqrt(1 + B n²). */
   readonly inharmonicity: number;

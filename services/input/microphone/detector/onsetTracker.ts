@@ -24,7 +24,7 @@ const REPLACEMENT_STRENGTH_RATIO = 5;
 /** Per hop: about 1.4 dB a second. */
 const RECENT_PEAK_DECAY = 0.998;
 
-export interface Onset {
+interface Onset {
   /** From the first sample of the stream. */
   readonly timeMs: number;
   /** Peak spectral flux. */
