@@ -19,7 +19,7 @@ export interface PlayablePiece extends Pick<Titled, 'titleKey'> {
   readonly demoClipId: string;
 }
 
-function getStageCharacter(stageId: number): CharacterKey {
+export function getStageCharacter(stageId: number): CharacterKey {
   return getLand(getStage(stageId).landId).characterKey;
 }
 

@@ -1,5 +1,5 @@
 import type {NoteOnEvent} from '../input';
-import {selectHand, type Piece} from '../music/piece';
+import {getEndBeat, selectHand, type Piece} from '../music/piece';
 import {findHardPassage, selectPassage} from './hardPassage';
 import type {PlayMode} from './playMode';
 import type {PlayOutcome} from './playOutcome';
@@ -31,6 +31,11 @@ export function createPlayRun(wholePiece: Piece, mode: PlayMode): PlayRun {
     mode.kind === 'oneHand' ? selectHand(piece, mode.hand) : piece,
   );
   return {mode, piece, session, timing: null, hintedStepIndexes: []};
+}
+
+/** Returns the start of the current step, or the end of the piece after the last one. */
+export function getCurrentBeat({piece, session}: PlayRun): number {
+  return session.steps[session.stepIndex]?.startBeat ?? getEndBeat(piece);
 }
 
 export function areKeysLit({

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FloatingNotice} from '../../components/FloatingNotice';
 import {useLayout} from '../../components/layout/LayoutContext';
 import {useAppStore} from '../../store/AppStoreContext';
+import {useTimeout} from '../hooks/useTimeout';
 
 const SOUND_FAILURE_DISPLAY_MS = 5000;
 const WRITE_RETRY_INTERVAL_MS = 10_000;
@@ -24,16 +25,11 @@ export function FaultBanner() {
     return () => clearInterval(interval);
   }, [hasUnsavedWrites, retryWrites]);
 
-  useEffect(() => {
-    if (!soundFailure) {
-      return undefined;
-    }
-    const timer = setTimeout(
-      () => setSoundFailure(null),
-      SOUND_FAILURE_DISPLAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [setSoundFailure, soundFailure]);
+  useTimeout(
+    soundFailure ? SOUND_FAILURE_DISPLAY_MS : null,
+    () => setSoundFailure(null),
+    soundFailure,
+  );
 
   if (!hasUnsavedWrites && !soundFailure) {
     return null;

@@ -1,3 +1,4 @@
+import {clamp} from '../../domain/statistics';
 import type {Recording} from './signal';
 
 const HEADER_BYTE_COUNT = 44;
@@ -21,7 +22,7 @@ export function encodeWav({samples, sampleRate}: Recording): Buffer {
   wav.write('data', 36);
   wav.writeUInt32LE(dataByteCount, 40);
   samples.forEach((sample, index) => {
-    const clipped = Math.max(-1, Math.min(1, sample));
+    const clipped = clamp(sample, -1, 1);
     wav.writeInt16LE(
       Math.round(clipped * MAX_SAMPLE_VALUE),
       HEADER_BYTE_COUNT + index * BYTES_PER_SAMPLE,

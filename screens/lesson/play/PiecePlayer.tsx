@@ -6,7 +6,11 @@ import type {CharacterKey} from '../../../domain/characters';
 import type {NoteOnEvent} from '../../../domain/input';
 import type {PieceRef} from '../../../domain/play/pieceRef';
 import type {PlayMode, TempoChoice} from '../../../domain/play/playMode';
-import {applyPress, type PlayRun} from '../../../domain/play/playRun';
+import {
+  applyPress,
+  getCurrentBeat,
+  type PlayRun,
+} from '../../../domain/play/playRun';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {usePracticeTime} from '../../hooks/usePracticeTime';
 import {useSpokenPrompt} from '../../hooks/useSpokenPrompt';
@@ -18,7 +22,6 @@ import type {AppNavigation} from '../../navigation/routes';
 import {usePlayhead} from '../stage/usePlayhead';
 import {BeatIndicator} from './BeatIndicator';
 import {PlayProgressBar} from './PlayProgressBar';
-import {selectCurrentBeat} from './PlayStaff';
 import {PlayStage} from './PlayStage';
 import {createPlayStore} from './playStore';
 import {TempoSheet} from './TempoSheet';
@@ -60,7 +63,7 @@ export function PiecePlayer({
   const navigation = useNavigation<AppNavigation>();
   const {mode} = initialRun;
   const [store] = useState(() => createPlayStore(initialRun));
-  const playhead = usePlayhead(selectCurrentBeat(initialRun));
+  const playhead = usePlayhead(getCurrentBeat(initialRun));
   const [tempo, setTempo] = useState<TempoChoice | null>(null);
   const isTimed = mode.kind === 'inTime';
   const isChoosingTempo = isTimed && tempo === null;

@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 import type {CharacterKey} from '../../../domain/characters';
-import {getEndBeat} from '../../../domain/music/piece';
-import type {PlayRun} from '../../../domain/play/playRun';
+import {getCurrentBeat} from '../../../domain/play/playRun';
 import {getStepMarks} from '../../../domain/play/timingVerdict';
 import {useBatchedStore} from '../../hooks/useBatchedStore';
 import {StaffCard} from '../stage/StaffCard';
@@ -10,10 +9,6 @@ import type {Playhead} from '../stage/usePlayhead';
 import type {PlayStore} from './playStore';
 
 const OTHER_HAND = {left: 'right', right: 'left'} as const;
-
-export function selectCurrentBeat({piece, session}: PlayRun): number {
-  return session.steps[session.stepIndex]?.startBeat ?? getEndBeat(piece);
-}
 
 interface PlayStaffProps {
   store: PlayStore;
@@ -29,7 +24,7 @@ export function PlayStaff({
   characterKey,
 }: PlayStaffProps) {
   const {piece, mode} = store.getInitialState();
-  const currentBeat = useBatchedStore(store, selectCurrentBeat);
+  const currentBeat = useBatchedStore(store, getCurrentBeat);
   const timedRun = useBatchedStore(store, run => (run.timing ? run : null));
   const stepMarks = useMemo(
     () =>

@@ -1,9 +1,8 @@
 import {useEffect} from 'react';
-import type {PlayRun} from '../../../domain/play/playRun';
+import {getCurrentBeat, type PlayRun} from '../../../domain/play/playRun';
 import {getExpectedNotes} from '../../../domain/play/playSession';
 import {useServices} from '../../../services/ServicesContext';
 import type {Playhead} from '../stage/usePlayhead';
-import {selectCurrentBeat} from './PlayStaff';
 import type {PlayStore} from './playStore';
 
 /**
@@ -20,7 +19,7 @@ export function useFollowSession(store: PlayStore, playhead: Playhead) {
         run.timing === null &&
         run.session.stepIndex !== previous?.session.stepIndex
       ) {
-        playhead.slideTo(selectCurrentBeat(run));
+        playhead.slideTo(getCurrentBeat(run));
       }
     }
     followRun(store.getState());

@@ -6,12 +6,11 @@ import {
   type Piece,
 } from '../../../domain/music/piece';
 import {getTempoBpm, type TempoChoice} from '../../../domain/play/playMode';
-import {startTiming} from '../../../domain/play/playRun';
+import {getCurrentBeat, startTiming} from '../../../domain/play/playRun';
 import {skipOverdueSteps} from '../../../domain/play/timedPlay';
 import type {ScheduledPercussion} from '../../../services/audio/PianoSampler';
 import {useServices} from '../../../services/ServicesContext';
 import type {Playhead} from '../stage/usePlayhead';
-import {selectCurrentBeat} from './PlayStaff';
 import type {PlayStore} from './playStore';
 
 const DEADLINE_CHECK_INTERVAL_MS = 50;
@@ -61,8 +60,7 @@ export function useTimedPlay({
     const run = store.getState();
     const {piece} = run;
     const beatMs = getBeatDurationMs(getTempoBpm(piece.tempoBpm, tempo));
-    const firstBeat =
-      Math.floor(selectCurrentBeat(run)) - getCountInBeats(piece);
+    const firstBeat = Math.floor(getCurrentBeat(run)) - getCountInBeats(piece);
     const ticks = pianoSampler.playSequence(
       isBeatAudible ? createTicks(piece, firstBeat, beatMs) : [],
     );

@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
@@ -10,6 +9,7 @@ import {COLORS, PALETTES} from '../../../config/theme';
 import {STICKERS} from '../../../content';
 import {getItemAt} from '../../../domain/getItemAt';
 import {useSoundEffects} from '../../hooks/useSoundEffects';
+import {useTimeout} from '../../hooks/useTimeout';
 
 /** After the third star. */
 const REVEAL_DELAY_MS = 900;
@@ -26,10 +26,7 @@ export function StickerReveal({
   const playEffect = useSoundEffects();
   const title = t(getItemAt(STICKERS, stickerId - 1).titleKey);
 
-  useEffect(() => {
-    const timer = setTimeout(() => playEffect('sticker'), REVEAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [playEffect]);
+  useTimeout(REVEAL_DELAY_MS, () => playEffect('sticker'));
 
   return (
     <View

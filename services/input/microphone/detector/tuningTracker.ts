@@ -1,3 +1,5 @@
+import {clamp} from '../../../../domain/statistics';
+
 /** The estimate is the mean of the first notes, and then follows about this many. */
 const AVERAGED_NOTE_COUNT = 8;
 /** In semitones. Once the tuning is known, every pitch belongs to one key. */
@@ -59,7 +61,7 @@ export function createTuningTracker(storedOffset: number): TuningTracker {
     addNote({midi, pitch}, expectedNotes) {
       noteCount = Math.min(noteCount + 1, AVERAGED_NOTE_COUNT);
       drift += (pitch - midi - storedOffset - drift) / noteCount;
-      drift = Math.max(-MAX_DRIFT, Math.min(MAX_DRIFT, drift));
+      drift = clamp(drift, -MAX_DRIFT, MAX_DRIFT);
       resolveAmbiguity(midi, expectedNotes);
     },
   };
